@@ -1,0 +1,21 @@
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+
+export type CompanyRecordTable = PgTable & { companyId: PgColumn; id: PgColumn };
+
+/** The WHERE condition for one record of one company. */
+export function matchRecord(
+  table: CompanyRecordTable,
+  companyId: string,
+  id: string,
+): SQL | undefined {
+  return and(eq(table.companyId, companyId), eq(table.id, id));
+}
+
+/** The columns of `table` as the API returns them: all but companyId. */
+export function getRecordColumns<Table extends CompanyRecordTable>(
+  table: Table,
+): Omit<Table['_']['columns'], 'companyId'> {
+  const { companyId, ...columns } = getTableColumns(table);
+  return columns;
+}

@@ -1,0 +1,26 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  companyRecordColumns,
+  defineCompanyForeignKey,
+  defineCompanyPrimaryKey,
+  instant,
+} from './columns.ts';
+import { users } from './users.ts';
+
+export const messages = pgTable(
+  'messages',
+  {
+    ...companyRecordColumns,
+    threadDriverId: uuid().notNull(),
+    senderId: uuid().notNull(),
+    body: text().notNull(),
+    sentAt: instant().notNull(),
+    readAt: instant(),
+  },
+  (table) => [
+    defineCompanyPrimaryKey(table),
+    defineCompanyForeignKey(table, table.threadDriverId, users),
+    index().on(table.companyId, table.threadDriverId, table.sentAt),
+    index().on(table.companyId, table.sentAt),
+  ],
+);

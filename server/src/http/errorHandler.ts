@@ -1,0 +1,46 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { Context } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import pg from 'pg';
+import { describeError } from '../logging.ts';
+import { ApiError } from './errors.ts';
+import type { AppEnv } from './router.ts';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
+const DATA_EXCEPTION_CLASS = '22';
+
+function convertDatabaseError({ code, detail, message }: pg.DatabaseError): ApiError | null {
+  if (code === FOREIGN_KEY_VIOLATION) return new ApiError('invalid_reference', detail ?? message);
+  if (code === UNIQUE_VIOLATION) return new ApiError('duplicate_record', message);
+  if (code?.startsWith(DATA_EXCEPTION_CLASS)) return new ApiError('invalid_request', message);
+  return null;
+}
+
+/** Returns null for an error that the request did not cause. */
+function convertToApiError(error: Error): ApiError | null {
+  if (error instanceof ApiError) return error;
+  if (error instanceof HTTPException && error.status < 500) {
+    return new ApiError('invalid_request', error.message);
+  }
+  if (error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError) {
+    return convertDatabaseError(error.cause);
+  }
+  return null;
+}
+
+export function handleError(error: Error, c: Context<AppEnv>): Response {
+  const apiError =
+    convertToApiError(error) ?? new ApiError('internal_error', 'Unexpected server error');
+  if (apiError.status >= 500) {
+    const { method, path } = c.req;
+    c.var.dependencies.logger.error(
+      { method, path, error: describeError(error) },
+      'request failed',
+    );
+  }
+  return c.json(
+    { code: apiError.code, message: apiError.message, ...apiError.details },
+    apiError.status,
+  );
+}

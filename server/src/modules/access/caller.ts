@@ -1,0 +1,41 @@
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { companies, sessions, users } from '../../db/schema/index.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { LicenceStatus, UserRole } from '../../domain/accounts.ts';
+import { ApiError } from '../../http/errors.ts';
+
+export interface Caller {
+  sessionId: string;
+  userId: string;
+  companyId: string;
+  role: UserRole;
+  isAdmin: boolean;
+  timeZone: string;
+  licenceStatus: LicenceStatus;
+}
+
+/** A licence counts as suspended once its last valid day has ended in the company's time zone. */
+function selectLicenceStatus(now: Date): SQL<LicenceStatus> {
+  const today = sql`(${now.toISOString()}::timestamptz at time zone ${companies.timeZone})::date`;
+  return sql`case when ${companies.licenceExpiry} < ${today} then 'suspended' else ${companies.licenceStatus} end`;
+}
+
+/** Reads the user's current state, so archiving, sign-out and role changes apply at once. */
+export async function loadCaller({ db, clock }: Dependencies, sessionId: string): Promise<Caller> {
+  const [caller] = await db
+    .select({
+      sessionId: sessions.id,
+      userId: users.id,
+      companyId: users.companyId,
+      role: users.role,
+      isAdmin: users.isAdmin,
+      timeZone: companies.timeZone,
+      licenceStatus: selectLicenceStatus(clock.now()),
+    })
+    .from(sessions)
+    .innerJoin(users, and(eq(users.companyId, sessions.companyId), eq(users.id, sessions.userId)))
+    .innerJoin(companies, eq(companies.id, users.companyId))
+    .where(and(eq(sessions.id, sessionId), isNull(users.archivedAt)));
+  if (!caller) throw new ApiError('invalid_token', 'The session has ended or its user is archived');
+  return caller;
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, gt } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+import { sessions } from '../../db/schema/index.ts';
+import type { Clock, Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/errors.ts';
+import { loadCaller } from '../access/caller.ts';
+import { loadVisibleRecord } from '../sync/recordLoaders.ts';
+import { generateOpaqueToken, hashOpaqueToken } from './opaqueTokens.ts';
+import type { AuthSession } from './schemas.ts';
+
+const SESSION_IDLE_DAYS = 90;
+
+function calculateSessionExpiry(clock: Clock): string {
+  return DateTime.fromJSDate(clock.now())
+    .plus({ days: SESSION_IDLE_DAYS })
+    .toJSDate()
+    .toISOString();
+}
+
+async function buildAuthSession(
+  dependencies: Dependencies,
+  sessionId: string,
+  refreshToken: string,
+): Promise<AuthSession> {
+  const caller = await loadCaller(dependencies, sessionId);
+  const scope = { db: dependencies.db, caller };
+  return {
+    accessToken: await dependencies.accessTokens.sign(sessionId),
+    refreshToken,
+    licenceStatus: caller.licenceStatus,
+    user: await loadVisibleRecord(scope, 'users', caller.userId),
+    company: await loadVisibleRecord(scope, 'companies', caller.companyId),
+  };
+}
+
+export async function createSession(
+  dependencies: Dependencies,
+  user: { companyId: string; id: string },
+): Promise<AuthSession> {
+  const sessionId = randomUUID();
+  const refreshToken = generateOpaqueToken();
+  await dependencies.db.insert(sessions).values({
+    id: sessionId,
+    companyId: user.companyId,
+    userId: user.id,
+    refreshTokenHash: hashOpaqueToken(refreshToken),
+    expiresAt: calculateSessionExpiry(dependencies.clock),
+  });
+  return buildAuthSession(dependencies, sessionId, refreshToken);
+}
+
+/** The refresh token is not rotated, so a response lost on a weak signal signs nobody out. */
+export async function refreshSession(
+  dependencies: Dependencies,
+  refreshToken: string,
+): Promise<AuthSession> {
+  const { db, clock } = dependencies;
+  const [session] = await db
+    .update(sessions)
+    .set({ expiresAt: calculateSessionExpiry(clock) })
+    .where(
+      and(
+        eq(sessions.refreshTokenHash, hashOpaqueToken(refreshToken)),
+        gt(sessions.expiresAt, clock.now().toISOString()),
+      ),
+    )
+    .returning({ id: sessions.id });
+  if (!session) throw new ApiError('invalid_token', 'refreshToken is unknown or expired');
+  return buildAuthSession(dependencies, session.id, refreshToken);
+}
+
+export async function deleteSession({ db }: Dependencies, refreshToken: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.refreshTokenHash, hashOpaqueToken(refreshToken)));
+}

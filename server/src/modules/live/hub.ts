@@ -1,0 +1,45 @@
+import type { WSContext } from 'hono/ws';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Caller } from '../access/caller.ts';
+import type { ChangeListener, ChangeNotification } from './changeNotifications.ts';
+import { CLOSE_CODES, LiveConnection } from './connection.ts';
+
+function isRecipient(caller: Caller, { companyId, driverIds }: ChangeNotification): boolean {
+  if (caller.companyId !== companyId) return false;
+  return (
+    caller.role === 'allocator' || driverIds === 'allDrivers' || driverIds.includes(caller.userId)
+  );
+}
+
+/** The sockets of this process. */
+export class LiveHub implements ChangeListener {
+  private readonly connections = new Set<LiveConnection>();
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  addConnection(socket: WSContext): LiveConnection {
+    const connection = new LiveConnection(this.dependencies, socket);
+    this.connections.add(connection);
+    return connection;
+  }
+
+  removeConnection(connection: LiveConnection): void {
+    connection.dispose();
+    this.connections.delete(connection);
+  }
+
+  handleNotification(notification: ChangeNotification): void {
+    for (const connection of this.connections) {
+      if (connection.caller && isRecipient(connection.caller, notification))
+        void connection.pushChanges();
+    }
+  }
+
+  handleListening(): void {
+    for (const connection of this.connections) void connection.pushChanges();
+  }
+
+  close(): void {
+    for (const connection of this.connections) connection.close(CLOSE_CODES.goingAway, 'shutdown');
+  }
+}

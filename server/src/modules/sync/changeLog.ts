@@ -1,0 +1,84 @@
+import { eq } from 'drizzle-orm';
+import type { Database } from '../../db/client.ts';
+import { changes, syncCounters } from '../../db/schema/index.ts';
+import type { EntityType } from '../../domain/sync.ts';
+import { notifyChanges } from '../live/changeNotifications.ts';
+
+/** The drivers who receive a change. Allocators receive every change. */
+type Audience = (string | null)[] | 'allDrivers';
+
+export type Change = Omit<typeof changes.$inferSelect, 'companyId' | 'sequenceNumber'>;
+
+export interface CompanyTransaction {
+  db: Database;
+  companyId: string;
+  recordChange: (entityType: EntityType, entityId: string, audience: Audience) => void;
+  /** The changes recorded so far. */
+  changes: readonly Change[];
+}
+
+/** Keeps one INSERT below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 5000;
+
+function buildChanges(entityType: EntityType, entityId: string, audience: Audience): Change[] {
+  const isBroadcast = audience === 'allDrivers';
+  const driverIds = isBroadcast ? [] : [...new Set(audience)].filter((id) => id !== null);
+  if (driverIds.length === 0) return [{ entityType, entityId, driverId: null, isBroadcast }];
+  return driverIds.map((driverId) => ({ entityType, entityId, driverId, isBroadcast }));
+}
+
+async function appendChanges(
+  transaction: CompanyTransaction,
+  lastSequenceNumber: number,
+): Promise<number> {
+  const { db, companyId } = transaction;
+  const rows = transaction.changes.map((change, index) => ({
+    ...change,
+    companyId,
+    sequenceNumber: lastSequenceNumber + index + 1,
+  }));
+  if (rows.length === 0) return lastSequenceNumber;
+
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    await db.insert(changes).values(rows.slice(offset, offset + INSERT_BATCH_SIZE));
+  }
+  const sequenceNumber = lastSequenceNumber + rows.length;
+  await db
+    .update(syncCounters)
+    .set({ sequenceNumber })
+    .where(eq(syncCounters.companyId, companyId));
+  await notifyChanges(db, companyId, rows);
+  return sequenceNumber;
+}
+
+/**
+ * Runs `write` in a transaction that holds the company's counter lock, and returns the company's
+ * sequence number after it. The lock makes sequence numbers follow commit order, so a cursor never
+ * skips a change. It also serialises the company's writes: do no hashing or file I/O in `write`.
+ */
+export function runCompanyTransaction(
+  pool: Database,
+  companyId: string,
+  write: (transaction: CompanyTransaction) => Promise<void>,
+): Promise<number> {
+  return pool.transaction(async (db) => {
+    const [counter] = await db
+      .select({ sequenceNumber: syncCounters.sequenceNumber })
+      .from(syncCounters)
+      .where(eq(syncCounters.companyId, companyId))
+      .for('update');
+    if (!counter) throw new Error(`No sync counter for companyId ${companyId}`);
+
+    const recordedChanges: Change[] = [];
+    const transaction: CompanyTransaction = {
+      db,
+      companyId,
+      changes: recordedChanges,
+      recordChange: (entityType, entityId, audience) => {
+        recordedChanges.push(...buildChanges(entityType, entityId, audience));
+      },
+    };
+    await write(transaction);
+    return appendChanges(transaction, counter.sequenceNumber);
+  });
+}
