@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Paths } from 'expo-file-system';
+import type { AppServices } from './appServices';
+import { expoCamera } from './camera';
+import { systemClock } from './clock';
+import { DateTimePicker } from './DateTimePicker';
+import { createExpoFileStore } from './fileStore';
+import { expoHaptics } from './haptics';
+import { deviceLifecycle } from './lifecycle';
+import { deviceNetwork } from './network';
+import { expoSecureStore } from './secureStore';
+import { SignaturePad } from './SignaturePad';
+
+export function createDeviceServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    clock: systemClock,
+    network: deviceNetwork,
+    lifecycle: deviceLifecycle,
+    storage: AsyncStorage,
+    secureStore: expoSecureStore,
+    documentFiles: createExpoFileStore(Paths.document),
+    cacheFiles: createExpoFileStore(Paths.cache),
+    camera: expoCamera,
+    haptics: expoHaptics,
+    SignaturePad,
+    DateTimePicker,
+  };
+}

@@ -1,0 +1,11 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export interface Haptics {
+  signalSuccess: () => void;
+  signalError: () => void;
+}
+
+export const expoHaptics: Haptics = {
+  signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+  signalError: () => void notificationAsync(NotificationFeedbackType.Error),
+};

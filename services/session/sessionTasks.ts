@@ -1,0 +1,9 @@
+import { startFailureNotices } from '@/services/sync/failureNotices';
+import { startAccountUpdates } from './accountUpdates';
+import type { Session } from './session';
+
+/** Starts the work that runs outside React for as long as a user is signed in. */
+export function startSessionTasks(session: Session): void {
+  startAccountUpdates(session);
+  startFailureNotices(session);
+}

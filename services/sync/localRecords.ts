@@ -1,0 +1,70 @@
+import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import type { Drafts } from '@/services/storage/drafts';
+import type { Outbox } from './outbox';
+import { getOperation, type OutboxItem } from './outboxItem';
+import type { RecordCache } from './recordCache';
+import { applyRecordUpdates, listRecordUpdates, type Records } from './records';
+import { updateRetainedJobs } from './retainedJobs';
+
+export type LocalRecordsStore = StoreApi<{ records: Records; isLoaded: boolean }>;
+
+interface LocalRecordsSources {
+  userId: string;
+  recordCache: RecordCache;
+  outbox: Outbox;
+  drafts: Drafts;
+}
+
+/** This is how the server's fields win while the driver's captures are kept. */
+function applyOutboxItems(serverRecords: Records, items: OutboxItem[], userId: string): Records {
+  return items.reduce((records, item) => {
+    const operation = getOperation(item);
+    if (item.failure && operation.kind !== 'capture') return records;
+    return applyRecordUpdates(
+      records,
+      listRecordUpdates(operation.apply(item.payload, records, userId)),
+    );
+  }, serverRecords);
+}
+
+/** What screens read: the server's records with the queued writes applied on top. */
+export function createLocalRecordsStore({
+  userId,
+  recordCache,
+  outbox,
+  drafts,
+}: LocalRecordsSources): LocalRecordsStore {
+  const store = createStore(() => ({ records: recordCache.getRecords(), isLoaded: false }));
+  let previousJobs = recordCache.getRecords().jobs;
+  let previousInputs: unknown[] = [];
+
+  function recompute(): void {
+    const serverRecords = recordCache.getRecords();
+    const { items } = outbox.store.getState();
+    const retainedJobs = updateRetainedJobs(drafts, {
+      jobs: serverRecords.jobs,
+      previousJobs,
+      items,
+    });
+    const inputs = [serverRecords, items, retainedJobs];
+    if (shallow(inputs, previousInputs)) return;
+    previousInputs = inputs;
+    previousJobs = serverRecords.jobs;
+
+    const baseRecords = applyRecordUpdates(
+      serverRecords,
+      listRecordUpdates({ jobs: retainedJobs }),
+    );
+    store.setState({
+      records: applyOutboxItems(baseRecords, items, userId),
+      isLoaded: recordCache.isLoaded(),
+    });
+  }
+
+  recordCache.subscribe(recompute);
+  outbox.store.subscribe(recompute);
+  drafts.store.subscribe(recompute);
+  recompute();
+  return store;
+}
