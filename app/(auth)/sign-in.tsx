@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { AuthScreen } from '@/components/auth/AuthScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { useRuntime } from '@/hooks/useRuntime';
+import { describeError } from '@/services/api/errors';
+import { signIn } from '@/services/api/generated/api';
+import type { Credentials } from '@/services/api/generated/api.schemas';
+
+const credentialsSchema = z.object({
+  email: z.string().trim().min(1, 'Enter your email'),
+  password: z.string().min(1, 'Enter your password'),
+});
+
+export default function SignInRoute(): ReactNode {
+  const { sessions, publicApi, services } = useRuntime();
+  const { control, handleSubmit, setError, setFocus, reset, formState } = useForm({
+    defaultValues: { email: '', password: '' },
+    resolver: zodResolver(credentialsSchema),
+  });
+  const errorMessage = formState.errors.root?.message;
+
+  const submitForm = handleSubmit(async (credentials) => {
+    try {
+      await sessions.begin(await signIn(credentials, publicApi));
+    } catch (error) {
+      setError('root', { message: describeError(error) });
+    }
+  });
+
+  function signInWith(credentials: Credentials): void {
+    reset(credentials);
+    void submitForm();
+  }
+
+  return (
+    <AuthScreen title="Sign in">
+      <FormTextField
+        control={control}
+        name="email"
+        label="Email"
+        icon="mail-outline"
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label="Password"
+        icon="lock-closed-outline"
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={() => void submitForm()}
+      />
+      {errorMessage !== undefined && (
+        <Banner tone="danger" icon="alert-circle" title={errorMessage} />
+      )}
+      <Button label="Sign in" isBusy={formState.isSubmitting} onPress={() => void submitForm()} />
+      {services.SignInExtension && <services.SignInExtension onSignIn={signInWith} />}
+    </AuthScreen>
+  );
+}

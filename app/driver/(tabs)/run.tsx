@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RunJobs } from '@/components/run/RunJobs';
+import { FirstSyncState } from '@/components/sync/FirstSyncState';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Button } from '@/components/ui/Button';
+import { TabHeader } from '@/components/ui/Headers';
+import { Screen } from '@/components/ui/Screen';
+import { useDriverRun } from '@/hooks/jobs/useDriverRun';
+import { useSession } from '@/hooks/session/useSession';
+import { useActiveShift } from '@/hooks/shifts/useActiveShift';
+import { useRecord } from '@/hooks/sync/useRecords';
+import { sumDeliveredTonnes } from '@/server/src/domain/captures';
+import { formatCount, formatNumber, joinDetails } from '@/utils/textFormat';
+
+export default function RunRoute(): ReactNode {
+  const run = useDriverRun(useSession().userId);
+  const shift = useActiveShift();
+  const vehicle = useRecord('vehicles', shift?.vehicleId);
+  const completedCount = run.completedJobs.length;
+  const jobCount = completedCount + run.unfinishedJobs.length;
+  const tonnes = sumDeliveredTonnes(run.completedJobs);
+  const subtitle = joinDetails(
+    vehicle?.rego ?? 'Not signed on',
+    jobCount > 0 && `${completedCount} of ${formatCount(jobCount, 'load')}`,
+    tonnes > 0 && `${formatNumber(tonnes)} t`,
+  );
+
+  return (
+    <Screen header={<TabHeader title="Your run" subtitle={subtitle} />}>
+      <FirstSyncState>
+        <SyncBanner />
+        <RunJobs run={run} />
+        {shift && (
+          <Button
+            size="compact"
+            variant="outline"
+            icon="log-out-outline"
+            label="End shift"
+            onPress={() => router.push('/driver/shift/end')}
+          />
+        )}
+        {!shift && !run.currentJob && (
+          <Button
+            icon="clipboard-outline"
+            label="Start shift"
+            onPress={() => router.push('/driver/shift/vehicle')}
+          />
+        )}
+      </FirstSyncState>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import type { DriverJobProps } from '@/components/jobs/DriverJobGate';
+import { JobRemovedBanner } from '@/components/jobs/JobRemovedBanner';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackHeader } from '@/components/ui/Headers';
+import { Screen } from '@/components/ui/Screen';
+import { JOB_STEP_LABELS } from '@/constants/jobLabels';
+import { useCaptureForm } from '@/hooks/jobs/useCaptureForm';
+import { useRecord } from '@/hooks/sync/useRecords';
+import { useSaveAction } from '@/hooks/useSaveAction';
+import type { JobStop } from '@/server/src/domain/jobs';
+import { CAPTURE_STEP_KINDS, getStopLocationId } from '@/server/src/domain/jobSteps';
+import { formatMeasurement, isFarFromPlan } from '@/server/src/domain/quantities';
+import { parseLineMeasurement, type LineValues } from '@/services/jobs/captureForm';
+import { formatJobNumber } from '@/utils/jobFormat';
+import { goBack } from '@/utils/navigation';
+import { joinDetails } from '@/utils/textFormat';
+import { ChecklistCard } from './ChecklistCard';
+import { ProofCard } from './ProofCard';
+import { QuantityCard } from './QuantityCard';
+
+const SUBMIT_BUTTONS: Record<JobStop, Omit<ButtonProps, 'onPress'>> = {
+  pickup: { label: 'Confirm load', icon: 'checkmark' },
+  drop: { label: 'Complete', icon: 'checkmark-done', variant: 'accent' },
+};
+
+interface CaptureScreenProps extends DriverJobProps {
+  stop: JobStop;
+}
+
+function describeOffPlanLines(lines: LineValues[]): string {
+  return lines
+    .flatMap((line) => {
+      const entered = parseLineMeasurement(line);
+      if (!entered || !line.expected || !isFarFromPlan(line.expected, entered)) return [];
+      return `You entered ${formatMeasurement(entered)} of ${line.product}. The plan is ${formatMeasurement(line.expected)}.`;
+    })
+    .join('\n');
+}
+
+function CaptureFormScreen({ job, shift, stop }: CaptureScreenProps): ReactNode {
+  const { form, submitCaptures } = useCaptureForm(job, shift, stop);
+  const location = useRecord('locations', getStopLocationId(job, stop));
+  const [offPlanMessage, setOffPlanMessage] = useState('');
+  const { control } = form;
+  const { lines, proofs, checklists } = form.getValues();
+
+  async function finishStep(): Promise<void> {
+    await submitCaptures(form.getValues());
+    if (stop === 'pickup') goBack();
+    else router.replace(`/driver/jobs/${job.id}/completed`);
+  }
+  const confirmOffPlan = useSaveAction(finishStep);
+  const submitForm = useSaveAction(
+    form.handleSubmit(async (values) => {
+      const message = stop === 'pickup' ? describeOffPlanLines(values.lines) : '';
+      if (message) setOffPlanMessage(message);
+      else await finishStep();
+    }),
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={JOB_STEP_LABELS[CAPTURE_STEP_KINDS[stop]].action}
+          subtitle={joinDetails(formatJobNumber(job), location?.name)}
+        />
+      }
+      footer={<Button {...SUBMIT_BUTTONS[stop]} onPress={submitForm} />}
+    >
+      <JobRemovedBanner job={job} />
+      {lines.map((line, index) => (
+        <QuantityCard key={line.loadLineId} control={control} index={index} stop={stop} />
+      ))}
+      {proofs.map((proof, index) => (
+        <ProofCard key={proof.kind} control={control} index={index} jobId={job.id} />
+      ))}
+      {checklists.map(({ templateId }, index) => (
+        <ChecklistCard key={templateId} control={control} index={index} job={job} shift={shift} />
+      ))}
+      {lines.length + proofs.length + checklists.length === 0 && (
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title="Nothing to record here"
+          message={`Tap ${SUBMIT_BUTTONS[stop].label} when you're done.`}
+        />
+      )}
+      {offPlanMessage !== '' && (
+        <ConfirmDialog
+          title="Is that quantity right?"
+          message={offPlanMessage}
+          confirmLabel="Yes, it's right"
+          confirmVariant="primary"
+          onConfirm={confirmOffPlan}
+          onClose={() => setOffPlanMessage('')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** The Load or Unload form. It is rebuilt from its draft when the allocator changes what it needs. */
+export function CaptureScreen(props: CaptureScreenProps): ReactNode {
+  return (
+    <CaptureFormScreen key={JSON.stringify([props.job.requires, props.job.loadLines])} {...props} />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Controller, useWatch, type Control } from 'react-hook-form';
+import { PhotoField } from '@/components/media/PhotoField';
+import { FormTextField } from '@/components/ui/FormTextField';
+import type { IconName } from '@/constants/icons';
+import { PROOF_LABELS } from '@/constants/jobLabels';
+import { findInvalidProofFields, type ProofKind } from '@/server/src/domain/proofs';
+import type { CaptureForm } from '@/services/jobs/captureForm';
+import { RequirementCard } from './RequirementCard';
+import { SignerFields } from './SignerFields';
+
+const PROOF_ICONS: Record<ProofKind, IconName> = {
+  docket: 'receipt-outline',
+  pop: 'camera-outline',
+  pod: 'create-outline',
+};
+
+interface ProofCardProps {
+  control: Control<CaptureForm>;
+  index: number;
+  jobId: string;
+}
+
+export function ProofCard({ control, index, jobId }: ProofCardProps): ReactNode {
+  const proof = useWatch({ control, name: `proofs.${index}` });
+  const { kind } = proof;
+
+  return (
+    <RequirementCard
+      icon={PROOF_ICONS[kind]}
+      title={PROOF_LABELS[kind]}
+      isDone={findInvalidProofFields(proof).length === 0}
+    >
+      {kind === 'docket' && (
+        <FormTextField
+          control={control}
+          name={`proofs.${index}.docketNo`}
+          label="Docket number"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      )}
+      <Controller
+        control={control}
+        name={`proofs.${index}.photoUrls`}
+        render={({ field, fieldState }) => (
+          <PhotoField
+            ref={field.ref}
+            targetKey={`proof.${jobId}.${kind}`}
+            prompt={`Take a photo of the ${kind === 'docket' ? 'docket' : 'load'}`}
+            urls={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {kind !== 'docket' && <SignerFields control={control} index={index} kind={kind} />}
+    </RequirementCard>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { Controller, useController, useWatch, type Control } from 'react-hook-form';
+import { Badge } from '@/components/ui/Badge';
+import { NumberField } from '@/components/ui/NumberField';
+import { SelectSheet } from '@/components/ui/SelectSheet';
+import { Text } from '@/components/ui/Text';
+import { UNIT_LABELS } from '@/constants/jobLabels';
+import type { JobStop } from '@/server/src/domain/jobs';
+import { formatMeasurement, UNIT_SYMBOLS, UNITS } from '@/server/src/domain/quantities';
+import { calculateLineVariance, type CaptureForm } from '@/services/jobs/captureForm';
+import { findLineError } from '@/services/jobs/captureValidation';
+import { RequirementCard } from './RequirementCard';
+import { VarianceReasonField } from './VarianceReasonField';
+
+const UNIT_OPTIONS = UNITS.map((unit) => ({ id: unit, title: UNIT_LABELS[unit] }));
+
+interface QuantityCardProps {
+  control: Control<CaptureForm>;
+  index: number;
+  stop: JobStop;
+}
+
+export function QuantityCard({ control, index, stop }: QuantityCardProps): ReactNode {
+  const line = useWatch({ control, name: `lines.${index}` });
+  const { field: unitField } = useController({ control, name: `lines.${index}.unit` });
+  const [isChoosingUnit, setIsChoosingUnit] = useState(false);
+  const variance = calculateLineVariance(line, stop);
+
+  return (
+    <RequirementCard
+      icon="cube-outline"
+      title={line.product}
+      isDone={!findLineError(line, stop)}
+      badge={
+        variance?.needsReason && (
+          <Badge
+            tone="warning"
+            label={`${variance.percent.toFixed(1)}% ${variance.difference.quantity < 0 ? 'short' : 'over'}`}
+          />
+        )
+      }
+    >
+      <Controller
+        control={control}
+        name={`lines.${index}.quantity`}
+        render={({ field, fieldState }) => (
+          <NumberField
+            ref={field.ref}
+            autoFocus={index === 0 && field.value === ''}
+            label={`${line.product} quantity`}
+            unit={UNIT_SYMBOLS[line.unit]}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onPressUnit={() => setIsChoosingUnit(true)}
+          />
+        )}
+      />
+      {variance?.needsReason ? (
+        <VarianceReasonField control={control} index={index} variance={variance} />
+      ) : (
+        line.expected && (
+          <Text color="muted">
+            {stop === 'pickup' ? 'Planned' : 'Loaded'} {formatMeasurement(line.expected)}
+          </Text>
+        )
+      )}
+      {isChoosingUnit && (
+        <SelectSheet
+          title="Unit"
+          options={UNIT_OPTIONS}
+          selectedId={line.unit}
+          onSelect={unitField.onChange}
+          onClose={() => setIsChoosingUnit(false)}
+        />
+      )}
+    </RequirementCard>
+  );
+}

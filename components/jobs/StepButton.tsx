@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { JOB_STEP_LABELS } from '@/constants/jobLabels';
+import { useDriverRun } from '@/hooks/jobs/useDriverRun';
+import { useSession } from '@/hooks/session/useSession';
+import { useSaveAction } from '@/hooks/useSaveAction';
+import { isJobInProgress } from '@/server/src/domain/jobs';
+import {
+  CAPTURE_STEP_KINDS,
+  getNextStepKind,
+  getStepStop,
+  type JobStepKind,
+} from '@/server/src/domain/jobSteps';
+import type { Job, Shift } from '@/services/api/generated/api.schemas';
+import { buildCaptureHref } from '@/services/jobs/captureDrafts';
+import { submitJobStep } from '@/services/jobs/submitJobStep';
+import { formatJobNumber } from '@/utils/jobFormat';
+
+interface StepButtonProps extends Pick<ButtonProps, 'variant' | 'flex'> {
+  job: Job;
+  shift: Shift;
+}
+
+/** Performs the job's next step, or opens the form that the step needs. */
+export function StepButton({ job, shift, ...buttonProps }: StepButtonProps): ReactNode {
+  const session = useSession();
+  const { currentJob } = useDriverRun(session.userId);
+  const [skippedJob, setSkippedJob] = useState<Job | null>(null);
+
+  const performStep = useSaveAction(async (kind: JobStepKind) => {
+    const stop = getStepStop(kind);
+    if (kind === CAPTURE_STEP_KINDS[stop]) router.push(buildCaptureHref(job.id, stop));
+    else await submitJobStep(session, { job, shift, kind });
+  });
+
+  const nextKind = getNextStepKind(job.steps);
+  if (!nextKind) return null;
+  const { action, icon } = JOB_STEP_LABELS[nextKind];
+  const isOutOfOrder = nextKind === 'start' && currentJob !== null && currentJob.id !== job.id;
+
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        icon={icon}
+        label={action}
+        onPress={() => (isOutOfOrder ? setSkippedJob(currentJob) : performStep(nextKind))}
+      />
+      {skippedJob && (
+        <ConfirmDialog
+          title="Start this job now?"
+          message={`${formatJobNumber(skippedJob)} ${isJobInProgress(skippedJob) ? "isn't finished yet" : 'is next on your run'}.`}
+          confirmLabel="Start it anyway"
+          confirmVariant="primary"
+          onConfirm={() => performStep('start')}
+          onClose={() => setSkippedJob(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { AppProviders } from './AppProviders';
+
+/** Replaces the root layout after a render error, so it brings its own providers. */
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <AppProviders>
+      <Screen
+        footer={<Button icon="refresh" label="Reopen Tareline" onPress={() => void retry()} />}
+      >
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title="Something went wrong"
+          message="Your records and drafts are safe on this phone."
+        />
+      </Screen>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RouteStops } from '@/components/jobs/RouteStops';
+import { StepButton } from '@/components/jobs/StepButton';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { JOB_STATUS_BADGES } from '@/constants/jobLabels';
+import { useActiveShift } from '@/hooks/shifts/useActiveShift';
+import type { Job } from '@/services/api/generated/api.schemas';
+import { formatJobNumber, formatLoad } from '@/utils/jobFormat';
+import { ChangedBadge } from './ChangedBadge';
+
+export function CurrentJobCard({ job, position }: { job: Job; position: number }): ReactNode {
+  const shift = useActiveShift();
+  return (
+    <Card variant="hero">
+      <Touchable onPress={() => router.push(`/driver/jobs/${job.id}`)}>
+        <Column>
+          <Row gap="sm">
+            <Text grow variant="overline">
+              Job {position} · {formatJobNumber(job)}
+            </Text>
+            <ChangedBadge job={job} />
+            <Badge
+              tone={job.status === 'planned' ? 'info' : 'accent'}
+              label={JOB_STATUS_BADGES[job.status].label}
+            />
+          </Row>
+          <RouteStops job={job} nameVariant="subtitle" />
+          <Divider />
+          <Row gap="sm">
+            <Icon name="cube-outline" color="muted" />
+            <Text grow color="muted">
+              {formatLoad(job)}
+            </Text>
+            <Text grow color="muted" align="right" numberOfLines={2}>
+              {job.customer}
+            </Text>
+            <Icon name="chevron-forward" color="muted" />
+          </Row>
+        </Column>
+      </Touchable>
+      {shift ? (
+        <StepButton variant="accent" job={job} shift={shift} />
+      ) : (
+        <Button
+          variant="accent"
+          icon="clipboard-outline"
+          label="Start shift"
+          onPress={() => router.push('/driver/shift/vehicle')}
+        />
+      )}
+    </Card>
+  );
+}
