@@ -1,0 +1,33 @@
+import './preview.css';
+import type { AppServices } from '@/services/device/appServices';
+import { systemClock } from '@/services/device/clock';
+import { expoHaptics } from '@/services/device/haptics';
+import { deviceLifecycle } from '@/services/device/lifecycle';
+import { deviceNetwork } from '@/services/device/network';
+import { showToast } from '@/utils/toast';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserSignaturePad } from './BrowserSignaturePad';
+import { createFakeCamera } from './fakeCamera';
+import { createIndexedDbFileStore } from './indexedDbFileStore';
+
+/** The real adapters where a browser has the capability, and stand-ins where it does not. */
+export function createBrowserServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    clock: systemClock,
+    network: deviceNetwork,
+    lifecycle: {
+      ...deviceLifecycle,
+      openSystemSettings: async () => showToast('info', 'A phone opens its Settings app here'),
+    },
+    storage: AsyncStorage,
+    secureStore: AsyncStorage,
+    documentFiles: createIndexedDbFileStore('documents'),
+    cacheFiles: createIndexedDbFileStore('cache'),
+    camera: createFakeCamera(),
+    haptics: expoHaptics,
+    SignaturePad: BrowserSignaturePad,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

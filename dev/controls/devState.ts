@@ -1,0 +1,22 @@
+import { createStore, type StoreApi } from 'zustand';
+
+/** The conditions that the dev panel and the tests simulate. */
+export interface DevState {
+  isOffline: boolean;
+  clockOffsetMs: number;
+  isCameraDenied: boolean;
+}
+
+export type DevStore = StoreApi<DevState>;
+
+export function createDevStore(): DevStore {
+  return createStore<DevState>(() => ({
+    isOffline: false,
+    clockOffsetMs: 0,
+    isCameraDenied: false,
+  }));
+}
+
+export function advanceClock(store: DevStore, durationMs: number): void {
+  store.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + durationMs }));
+}

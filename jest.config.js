@@ -1,0 +1,58 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const sharedConfig = {
+  resolver: 'react-native-worklets/jest/resolver',
+  testEnvironment: '<rootDir>/test/support/jestEnvironment.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
+  modulePathIgnorePatterns: ['<rootDir>/server/(node_modules|dist|media)/'],
+  transformIgnorePatterns,
+  // renderRouter calls jest.useFakeTimers(), but an app that talks to a real server needs real ones.
+  fakeTimers: {
+    doNotFake: [
+      'Date',
+      'hrtime',
+      'performance',
+      'nextTick',
+      'queueMicrotask',
+      'requestAnimationFrame',
+      'cancelAnimationFrame',
+      'setImmediate',
+      'clearImmediate',
+      'setInterval',
+      'clearInterval',
+      'setTimeout',
+      'clearTimeout',
+    ],
+  },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The tests talk to the real server, so these two need their Node builds.
+    '^axios$': require.resolve('axios'),
+    '^ws$': require.resolve('ws'),
+  },
+};
+
+module.exports = {
+  globalSetup: '<rootDir>/test/support/jestGlobalSetup.ts',
+  globalTeardown: '<rootDir>/test/support/jestGlobalTeardown.ts',
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.ts?(x)'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      // Only the component tree and the device adapters differ between the platforms.
+      testMatch: [
+        '<rootDir>/test/acceptance/**/*.test.ts?(x)',
+        '<rootDir>/services/device/**/*.test.ts?(x)',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,38 @@
+import { advanceClock, createDevStore } from '@/dev/controls/devState';
+import { createSwitchableNetwork } from '@/dev/controls/switchableNetwork';
+import { createFakeCamera } from './fakes/camera';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { FakeSignaturePad } from './fakes/FakeSignaturePad';
+import { createFakeFileStore } from './fakes/fileStore';
+import { createFakeKeyValueStore } from './fakes/keyValueStore';
+import { createFakeLifecycle } from './fakes/lifecycle';
+import { createTestNetwork } from './fakes/network';
+
+/** A phone: its storage and files outlive the runtimes that are started on it. */
+export function createTestDevice(serviceOverrides = {}) {
+  const devStore = createDevStore();
+  const disk = new Map();
+  const network = createTestNetwork();
+  return {
+    devStore,
+    disk,
+    network,
+    setOffline: (isOffline) => devStore.setState({ isOffline }),
+    advanceClock: (durationMs) => advanceClock(devStore, durationMs),
+    services: {
+      apiUrl: process.env.TEST_API_URL,
+      clock: { now: () => new Date(Date.now() + devStore.getState().clockOffsetMs) },
+      network: createSwitchableNetwork(network, devStore),
+      lifecycle: createFakeLifecycle(),
+      storage: createFakeKeyValueStore(),
+      secureStore: createFakeKeyValueStore(),
+      documentFiles: createFakeFileStore(disk, 'file:///documents'),
+      cacheFiles: createFakeFileStore(disk, 'file:///cache'),
+      camera: createFakeCamera(disk),
+      haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
+      SignaturePad: FakeSignaturePad,
+      DateTimePicker: FakeDateTimePicker,
+      ...serviceOverrides,
+    },
+  };
+}
