@@ -23,3 +23,12 @@ export function joinWithAnd(parts: string[]): string {
 export function capitaliseFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Example: "JS" for "Jo Smith". */
+export function formatInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map(([firstLetter]) => firstLetter)
+    .join('')
+    .toUpperCase();
+}

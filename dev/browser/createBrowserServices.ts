@@ -4,6 +4,9 @@ import { systemClock } from '@/services/device/clock';
 import { expoHaptics } from '@/services/device/haptics';
 import { deviceLifecycle } from '@/services/device/lifecycle';
 import { deviceNetwork } from '@/services/device/network';
+import { browserDocumentPicker } from './browserDocumentPicker';
+import { expoSpeech } from '@/services/device/speech';
+import { createFakeNotifications } from '../fakeNotifications';
 import { showToast } from '@/utils/toast';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -26,7 +29,10 @@ export function createBrowserServices(apiUrl: string): AppServices {
     documentFiles: createIndexedDbFileStore('documents'),
     cacheFiles: createIndexedDbFileStore('cache'),
     camera: createFakeCamera(),
+    documentPicker: browserDocumentPicker,
     haptics: expoHaptics,
+    speech: expoSpeech,
+    notifications: createFakeNotifications(),
     SignaturePad: BrowserSignaturePad,
     DateTimePicker: BrowserDateTimePicker,
   };

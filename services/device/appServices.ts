@@ -3,6 +3,9 @@ import type { Credentials } from '@/services/api/generated/api.schemas';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './DateTimePicker';
+import type { DocumentPicker } from './documentPicker';
+import type { Speech } from './speech';
+import type { Notifications } from './notifications';
 import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './keyValueStore';
@@ -28,7 +31,10 @@ export interface AppServices {
   /** Files that can be downloaded again. */
   cacheFiles: FileStore;
   camera: Camera;
+  documentPicker: DocumentPicker;
   haptics: Haptics;
+  speech: Speech;
+  notifications: Notifications;
   SignaturePad: ComponentType<SignaturePadProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SignInExtension?: ComponentType<SignInExtensionProps>;

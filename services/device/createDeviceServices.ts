@@ -4,6 +4,9 @@ import type { AppServices } from './appServices';
 import { expoCamera } from './camera';
 import { systemClock } from './clock';
 import { DateTimePicker } from './DateTimePicker';
+import { expoDocumentPicker } from './documentPicker';
+import { expoSpeech } from './speech';
+import { createExpoNotifications } from './notifications';
 import { createExpoFileStore } from './fileStore';
 import { expoHaptics } from './haptics';
 import { deviceLifecycle } from './lifecycle';
@@ -22,7 +25,10 @@ export function createDeviceServices(apiUrl: string): AppServices {
     documentFiles: createExpoFileStore(Paths.document),
     cacheFiles: createExpoFileStore(Paths.cache),
     camera: expoCamera,
+    documentPicker: expoDocumentPicker,
     haptics: expoHaptics,
+    speech: expoSpeech,
+    notifications: createExpoNotifications(),
     SignaturePad,
     DateTimePicker,
   };

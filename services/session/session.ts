@@ -11,6 +11,7 @@ import { loadRecordCache, type RecordCache } from '@/services/sync/recordCache';
 import { createRecordStorage } from '@/services/sync/recordStorage';
 import { startSyncEngine } from '@/services/sync/syncEngine';
 import { createAccountStore, type AccountStore } from '@/store/accountStore';
+import { createPositionsStore, type PositionsStore } from '@/store/positionsStore';
 import { createSyncStatusStore, type SyncStatusStore } from '@/store/syncStatusStore';
 import { saveTokens, type SignIn } from './storedSignIn';
 
@@ -26,6 +27,7 @@ export interface Session {
   queryClient: QueryClient;
   accountStore: AccountStore;
   syncStatusStore: SyncStatusStore;
+  positionsStore: PositionsStore;
   recordCache: RecordCache;
   recordsStore: LocalRecordsStore;
   outbox: Outbox;
@@ -85,13 +87,14 @@ export async function openSession({
     outbox,
     drafts,
     media,
+    accountStore: createAccountStore(signIn),
     syncStatusStore: createSyncStatusStore(),
+    positionsStore: createPositionsStore(),
   };
   return {
     ...parts,
     isRestored,
     queryClient,
-    accountStore: createAccountStore(signIn),
     recordsStore: createLocalRecordsStore(parts),
     syncNow: startSyncEngine({ ...parts, getAccessToken }),
   };

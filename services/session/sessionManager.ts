@@ -81,6 +81,8 @@ export function createSessionManager(services: AppServices): SessionManager {
     await deleteSignIn(services);
     await session.recordCache.clear();
     await session.media.clearCache();
+    await services.notifications.clear();
+    services.speech.stop();
     if (!signIn) return;
     // Sign-out works offline. The token is gone from the phone, and expires on the server.
     revokeRefreshToken({ refreshToken: signIn.refreshToken }, createHttpClient(services)).catch(

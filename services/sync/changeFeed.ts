@@ -1,7 +1,9 @@
-import { getSyncPage } from '@/services/api/generated/api';
+import { getLatestPositions, getSyncPage } from '@/services/api/generated/api';
 import type { LiveServerMessage, SyncPage } from '@/services/api/generated/api.schemas';
 import type { SessionClient } from '@/services/api/sessionClient';
 import type { AppServices } from '@/services/device/appServices';
+import type { AccountStore } from '@/store/accountStore';
+import { mergePositions, type PositionsStore } from '@/store/positionsStore';
 import type { SyncStatusStore } from '@/store/syncStatusStore';
 import { coalesceCalls } from '@/utils/coalesceCalls';
 import { calculateRetryDelay } from './backoff';
@@ -14,6 +16,8 @@ interface ChangeFeedOptions extends SessionClient {
   services: AppServices;
   recordCache: RecordCache;
   syncStatusStore: SyncStatusStore;
+  accountStore: AccountStore;
+  positionsStore: PositionsStore;
   signal: AbortSignal;
 }
 
@@ -45,6 +49,9 @@ export function startChangeFeed(options: ChangeFeedOptions): () => Promise<void>
         isCurrent = (await applyChanges(page)) && !page.hasMore;
       }
       socket?.send({ type: 'resume', cursor: recordCache.getCursor() });
+      if (options.accountStore.getState().user.role === 'allocator') {
+        mergePositions(options.positionsStore, await getLatestPositions(api));
+      }
     } catch (pullError) {
       syncStatusStore.setState({ pullError });
     }
@@ -54,6 +61,7 @@ export function startChangeFeed(options: ChangeFeedOptions): () => Promise<void>
     syncStatusStore.setState({ isLive: true, isServerReachable: true });
     // A socket counts as stable once it has lasted for a heartbeat.
     if (message.type === 'pong') connectionFailureCount = 0;
+    if (message.type === 'positions') mergePositions(options.positionsStore, message.positions);
     if (message.type === 'page' && !(await applyChanges(message.page))) await pull();
   }
 

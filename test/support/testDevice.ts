@@ -1,5 +1,6 @@
 import { advanceClock, createDevStore } from '@/dev/controls/devState';
 import { createSwitchableNetwork } from '@/dev/controls/switchableNetwork';
+import { createFakeNotifications } from '@/dev/fakeNotifications';
 import { createFakeCamera } from './fakes/camera';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeSignaturePad } from './fakes/FakeSignaturePad';
@@ -30,6 +31,9 @@ export function createTestDevice(serviceOverrides = {}) {
       cacheFiles: createFakeFileStore(disk, 'file:///cache'),
       camera: createFakeCamera(disk),
       haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
+      documentPicker: { pickFile: jest.fn(async () => null) },
+      speech: { speak: jest.fn(), stop: jest.fn() },
+      notifications: createFakeNotifications(),
       SignaturePad: FakeSignaturePad,
       DateTimePicker: FakeDateTimePicker,
       ...serviceOverrides,

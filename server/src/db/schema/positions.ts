@@ -1,6 +1,7 @@
 import { doublePrecision, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns.ts';
 
+/** The key makes a replayed batch harmless, and finds a driver's latest position. */
 export const positions = pgTable(
   'positions',
   {

@@ -6,6 +6,7 @@ import { ApiError } from '../../http/errors.ts';
 import { describeError } from '../../logging.ts';
 import { loadCaller, type Caller } from '../access/caller.ts';
 import { assertLicenceActive } from '../access/requireAccess.ts';
+import type { Position } from '../positions/schemas.ts';
 import { readSyncPage } from '../sync/service.ts';
 import { clientMessageSchema, type ClientMessage, type ServerMessage } from './schemas.ts';
 
@@ -17,6 +18,7 @@ export class LiveConnection {
   private cursor: string | null = null;
   private isPushing = false;
   private hasUnsentChanges = false;
+  private readonly sentPositionTimes = new Map<string, string>();
   private readonly heartbeatTimer: NodeJS.Timeout;
 
   constructor(
@@ -51,7 +53,16 @@ export class LiveConnection {
     }
   }
 
-  send(message: ServerMessage): void {
+  /** Sends the positions that this socket has not had yet. */
+  pushPositions(latestPositions: Position[]): void {
+    const positions = latestPositions.filter(
+      ({ driverId, at }) => this.sentPositionTimes.get(driverId) !== at,
+    );
+    for (const { driverId, at } of positions) this.sentPositionTimes.set(driverId, at);
+    if (positions.length > 0) this.send({ type: 'positions', positions });
+  }
+
+  private send(message: ServerMessage): void {
     this.socket.send(JSON.stringify(message));
   }
 

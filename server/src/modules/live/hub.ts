@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Caller } from '../access/caller.ts';
 import type { ChangeListener, ChangeNotification } from './changeNotifications.ts';
 import { CLOSE_CODES, LiveConnection } from './connection.ts';
+import { runPositionFeed } from './positionFeed.ts';
 
 function isRecipient(caller: Caller, { companyId, driverIds }: ChangeNotification): boolean {
   if (caller.companyId !== companyId) return false;
@@ -14,8 +15,11 @@ function isRecipient(caller: Caller, { companyId, driverIds }: ChangeNotificatio
 /** The sockets of this process. */
 export class LiveHub implements ChangeListener {
   private readonly connections = new Set<LiveConnection>();
+  private readonly feedController = new AbortController();
 
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: Dependencies) {
+    void runPositionFeed(dependencies, this.connections, this.feedController.signal);
+  }
 
   addConnection(socket: WSContext): LiveConnection {
     const connection = new LiveConnection(this.dependencies, socket);
@@ -40,6 +44,7 @@ export class LiveHub implements ChangeListener {
   }
 
   close(): void {
+    this.feedController.abort();
     for (const connection of this.connections) connection.close(CLOSE_CODES.goingAway, 'shutdown');
   }
 }

@@ -1,0 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { DocumentPicker } from '@/services/device/documentPicker';
+
+export const browserDocumentPicker: DocumentPicker = {
+  async pickFile(mimes) {
+    const file = (await getDocumentAsync({ type: mimes })).assets?.[0]?.file;
+    if (!file) return null;
+    return {
+      uri: URL.createObjectURL(file),
+      name: file.name,
+      mime: file.type,
+      sizeBytes: file.size,
+      readText: () => file.text(),
+    };
+  },
+};

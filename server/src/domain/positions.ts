@@ -1,0 +1,6 @@
+const MAX_CLOCK_LEAD_MS = 5 * 60_000;
+
+/** A fix dated ahead would hide every correct one that follows it. */
+export function isFutureDated(timestamp: string, now: Date): boolean {
+  return Date.parse(timestamp) > now.getTime() + MAX_CLOCK_LEAD_MS;
+}

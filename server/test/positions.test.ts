@@ -1,0 +1,41 @@
+import { expect } from 'vitest';
+import { test } from './support/fixtures.ts';
+import { connectLive } from './support/liveClient.ts';
+
+function buildPosition(lat, minutesFromNow = 0) {
+  return { lat, lng: 151, at: new Date(Date.now() + minutesFromNow * 60_000).toISOString() };
+}
+
+test('shows the correct position that follows one dated next year', async ({
+  driver,
+  allocator,
+}) => {
+  await driver.post('/positions', { positions: [buildPosition(-10, 365 * 24 * 60)] });
+  await driver.post('/positions', { positions: [buildPosition(-33)] });
+  expect((await allocator.get('/positions')).body).toMatchObject([{ lat: -33 }]);
+});
+
+test('keeps the newest position when an older batch arrives late', async ({
+  driver,
+  allocator,
+}) => {
+  await driver.post('/positions', { positions: [buildPosition(-33)] });
+  await driver.post('/positions', {
+    positions: [buildPosition(-31, -20), buildPosition(-32, -10)],
+  });
+  expect((await allocator.get('/positions')).body).toMatchObject([{ lat: -33 }]);
+});
+
+test('accepts a replayed batch', async ({ driver }) => {
+  const batch = { positions: [buildPosition(-33)] };
+  await driver.post('/positions', batch);
+  expect((await driver.post('/positions', batch)).status).toBe(204);
+});
+
+test("pushes a new position to an allocator's socket", async ({ server, driver, allocator }) => {
+  const live = await connectLive(server.url, allocator);
+  await driver.post('/positions', { positions: [buildPosition(-33)] });
+  expect((await live.waitForMessage('positions')).positions).toMatchObject([
+    { driverId: driver.user.id, lat: -33 },
+  ]);
+});
