@@ -4,6 +4,7 @@ import type { Job, Shift } from '@/services/api/generated/api.schemas';
 import type { Session } from '@/services/session/session';
 import type { OutboxPayloads } from '@/services/sync/operations';
 import { hasEntity } from '@/services/sync/outboxItem';
+import { closePreviousWaits } from '@/services/tracking/openWaits';
 import { generateId } from '@/utils/ids';
 import type { StepCaptures } from './captureForm';
 
@@ -15,10 +16,11 @@ interface StepRequest {
 }
 
 function buildEmptyStep(
+  { services, tracker }: Session,
   id: string,
   { job, shift, kind }: StepRequest,
-  occurredAt: string,
 ): OutboxPayloads['jobStep'] {
+  const occurredAt = services.clock.now().toISOString();
   const stop = getStepStop(kind);
   const waitEvents = buildStepWaitEvents(job.waitEvents, {
     id,
@@ -26,6 +28,7 @@ function buildEmptyStep(
     stop,
     locationId: getStopLocationId(job, stop),
     occurredAt,
+    isTracking: tracker.getRecentFix() !== null,
   });
   return {
     id,
@@ -45,24 +48,23 @@ function buildEmptyStep(
 }
 
 /** Queues a step with its captures as one outbox item. */
-export async function submitJobStep(
-  { outbox, services }: Session,
-  request: StepRequest,
-): Promise<void> {
+export async function submitJobStep(session: Session, request: StepRequest): Promise<void> {
+  const { outbox, services, tracker } = session;
   const {
     stepId = generateId(),
     quantities = [],
     proofs = [],
     checklists = [],
   } = request.captures ?? {};
-  // A refused step that the driver has fixed keeps its original time and shift.
+  // A refused step that the driver has fixed keeps its original time, position and shift.
   const queuedItem = outbox.store.getState().items.find((item) => item.id === stepId);
-  const payload =
-    queuedItem && hasEntity(queuedItem, 'jobStep')
-      ? queuedItem.payload
-      : buildEmptyStep(stepId, request, services.clock.now().toISOString());
+  const refusedPayload = queuedItem && hasEntity(queuedItem, 'jobStep') ? queuedItem.payload : null;
+  const payload = refusedPayload ?? buildEmptyStep(session, stepId, request);
+  const position = refusedPayload ? refusedPayload.step.proofs[0] : tracker.getRecentFix();
 
-  const capturedAt = payload.step.occurredAt;
+  const { occurredAt: capturedAt, waitEvents } = payload.step;
+  const startsWait = !refusedPayload && waitEvents.some((wait) => wait.leftAt === null);
+  if (startsWait) await closePreviousWaits(session, capturedAt);
   await outbox.enqueue('jobStep', {
     ...payload,
     step: {
@@ -73,8 +75,8 @@ export async function submitJobStep(
       proofs: proofs.map((proof) => ({
         id: generateId(),
         capturedAt,
-        lat: null,
-        lng: null,
+        lat: position?.lat ?? null,
+        lng: position?.lng ?? null,
         ...proof,
       })),
     },

@@ -17,3 +17,7 @@ export const waitEventInputSchema = z
 export const waitEventSchema = z
   .object({ ...waitEventInputSchema.shape, minutes: z.int().nullable() })
   .openapi('WaitEvent');
+
+export const waitEventWriteSchema = z
+  .object({ mutationId: idSchema, ...waitEventInputSchema.omit({ id: true }).shape })
+  .openapi('WaitEventWrite');
