@@ -6,7 +6,7 @@ import {
   defineCompanyPrimaryKey,
   instant,
 } from './columns.ts';
-import { jobs } from './jobs.ts';
+import { buildDocketSerial, jobs } from './jobs.ts';
 
 export const corrections = pgTable(
   'corrections',
@@ -26,5 +26,7 @@ export const corrections = pgTable(
     defineCompanyPrimaryKey(table),
     defineCompanyForeignKey(table, table.jobId, jobs),
     index().on(table.companyId, table.jobId),
+    index().on(table.companyId, table.docketNo),
+    index('corrections_docket_serial_index').on(table.companyId, buildDocketSerial(table.docketNo)),
   ],
 );

@@ -1,0 +1,90 @@
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { corrections, jobs, jobSteps } from '../../db/schema/index.ts';
+import { getDocketNo, getStopQuantities, type Correction } from '../../domain/captures.ts';
+import { CAPTURE_STEP_KINDS, findStep, type JobStep } from '../../domain/jobSteps.ts';
+import { getInvoiceLines } from '../../domain/reports.ts';
+import { selectLocalDate, type ReportContext } from './context.ts';
+import { buildKeyset, type PageRequest } from './paging.ts';
+import type { LoadRow } from './schemas.ts';
+
+type CaptureStep = JobStep & { vehicleId: string; locationId: string | null };
+
+/** A job's rows of `table` as a JSON array, in the order received. */
+function selectJobRows<Row>(
+  table: typeof jobSteps | typeof corrections,
+  columns: Record<keyof Row, PgColumn>,
+  condition?: SQL,
+): SQL<Row[]> {
+  const fields = Object.entries<PgColumn>(columns).map(
+    ([key, column]) => sql`${key}::text, ${column}`,
+  );
+  const row = sql`json_build_object(${sql.join(fields, sql`, `)})`;
+  const isJobRow = and(eq(table.companyId, jobs.companyId), eq(table.jobId, jobs.id), condition);
+  return sql`(select coalesce(json_agg(${row} order by ${table.receivedOrder}), '[]') from ${table} where ${isJobRow})`;
+}
+
+function selectCaptureSteps(): SQL<CaptureStep[]> {
+  const { id, kind, driverId, vehicleId, locationId, occurredAt, quantities, proofs } = jobSteps;
+  return selectJobRows<CaptureStep>(
+    jobSteps,
+    { id, kind, driverId, vehicleId, locationId, occurredAt, quantities, proofs },
+    inArray(kind, Object.values(CAPTURE_STEP_KINDS)),
+  );
+}
+
+function selectCorrections(): SQL<Correction[]> {
+  const { stop, loadLineId, quantity, docketNo } = corrections;
+  return selectJobRows<Correction>(corrections, { stop, loadLineId, quantity, docketNo });
+}
+
+/** Loads the completed jobs that match `condition`, by time of delivery, with corrections applied. */
+export async function queryLoadRows(
+  context: Pick<ReportContext, 'db' | 'caller' | 'getName'>,
+  condition: SQL | undefined,
+  page: PageRequest,
+): Promise<LoadRow[]> {
+  const { db, caller, getName } = context;
+  const { id, jobNumber, serviceDate, customer, projectId, loadLines, completedAt } = jobs;
+  const keyset = buildKeyset({ at: completedAt, id }, page);
+  const isCompleted = and(eq(jobs.companyId, caller.companyId), eq(jobs.status, 'completed'));
+  const rows = await db
+    .select({
+      job: { id, jobNumber, serviceDate, customer, projectId },
+      at: sql<string>`${completedAt}`.mapWith(completedAt),
+      date: selectLocalDate(context, completedAt),
+      originId: jobs.originId,
+      destinationId: jobs.destinationId,
+      loadLines,
+      steps: selectCaptureSteps(),
+      corrections: selectCorrections(),
+    })
+    .from(jobs)
+    .where(and(isCompleted, condition, keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(page.limit);
+
+  return rows.map((row) => {
+    const deliveryStep = findStep(row.steps, 'complete');
+    const pickups = getStopQuantities(row, 'pickup');
+    const { basis, lines } = getInvoiceLines(row);
+    return {
+      ...row.job,
+      at: row.at,
+      date: row.date,
+      projectName: getName(row.job.projectId),
+      originName: getName(findStep(row.steps, 'load')?.locationId ?? row.originId),
+      destinationName: getName(deliveryStep?.locationId ?? row.destinationId),
+      driverName: getName(deliveryStep?.driverId),
+      rego: getName(deliveryStep?.vehicleId),
+      docketNo: getDocketNo(row),
+      isCorrected: row.corrections.length > 0,
+      basis,
+      lines: lines.map(({ loadLineId, product, quantity, unit }) => {
+        const pickup = pickups.find((line) => line.loadLineId === loadLineId);
+        const loaded = pickup ? { quantity: pickup.quantity, unit: pickup.unit } : null;
+        return { product, quantity, unit, loaded };
+      }),
+    };
+  });
+}
