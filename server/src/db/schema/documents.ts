@@ -18,5 +18,6 @@ export const documents = pgTable(
   (table) => [
     defineCompanyPrimaryKey(table),
     index().on(table.companyId, table.ownerType, table.ownerId),
+    index().on(table.companyId, table.fileUrl),
   ],
 );

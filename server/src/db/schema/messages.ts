@@ -14,13 +14,16 @@ export const messages = pgTable(
     threadDriverId: uuid().notNull(),
     senderId: uuid().notNull(),
     body: text().notNull(),
+    /** By the sender's clock. Threads are ordered by receivedAt. */
     sentAt: instant().notNull(),
+    receivedAt: instant().notNull(),
     readAt: instant(),
   },
   (table) => [
     defineCompanyPrimaryKey(table),
     defineCompanyForeignKey(table, table.threadDriverId, users),
-    index().on(table.companyId, table.threadDriverId, table.sentAt),
-    index().on(table.companyId, table.sentAt),
+    index().on(table.companyId, table.threadDriverId, table.receivedAt),
+    index().on(table.companyId, table.receivedAt),
+    index().on(table.companyId, table.readAt),
   ],
 );

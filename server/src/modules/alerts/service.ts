@@ -7,17 +7,15 @@ import { loadVisibleRecord } from '../sync/recordLoaders.ts';
 import type { Alert } from './schemas.ts';
 
 export type NewAlert = Pick<Alert, 'kind' | 'priority' | 'detail'> &
-  Partial<
-    Pick<Alert, 'id' | 'vehicleId' | 'jobId' | 'checklistResultId' | 'photoUrls' | 'createdAt'>
-  >;
+  Partial<Omit<Alert, 'resolvedAt' | 'resolvedById' | 'resolutionNote'>>;
 
-/** Raises an alert about the calling driver. */
+/** Raises an alert about `driverId`, which defaults to the caller. */
 export async function raiseAlert(mutation: Mutation, alert: NewAlert): Promise<void> {
   const { db, companyId, caller, now } = mutation;
   const id = alert.id ?? randomUUID();
   await db
     .insert(alerts)
-    .values({ createdAt: now, ...alert, id, companyId, driverId: caller.userId });
+    .values({ createdAt: now, driverId: caller.userId, ...alert, id, companyId });
   mutation.recordChange('alerts', id, []);
 }
 

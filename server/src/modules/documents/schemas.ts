@@ -16,4 +16,15 @@ export const documentSchema = z
   })
   .openapi('Document');
 
+export const documentInputSchema = documentSchema
+  .pick({ ownerType: true, ownerId: true, title: true, fileUrl: true, personal: true })
+  .refine(({ personal, ownerType }) => !personal || ownerType === 'driver', {
+    path: ['personal'],
+    message: 'requires ownerType driver',
+  })
+  .openapi('DocumentInput');
+
+export const documentRemovalSchema = z.object({ mutationId: idSchema }).openapi('DocumentRemoval');
+
+export type DocumentInput = z.infer<typeof documentInputSchema>;
 export type Document = z.infer<typeof documentSchema>;

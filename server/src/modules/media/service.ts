@@ -6,13 +6,16 @@ import { MAX_DOCUMENT_BYTES, MAX_PHOTO_BYTES } from '../../domain/limits.ts';
 import { buildMediaUrl, getMediaId } from '../../domain/media.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { RequestScope } from '../../http/router.ts';
+import { canReadDocumentFile } from '../documents/fileAccess.ts';
 import type { Mutation } from '../sync/mutation.ts';
-import { loadVisibleRecord } from '../sync/recordLoaders.ts';
+import { loadChangedRecords } from '../sync/recordLoaders.ts';
+import type { ReadScope } from '../sync/selection.ts';
 import { detectMime } from './contentType.ts';
 import { buildMediaKey } from './disk.ts';
 import type { MediaUpload, StoredMedia } from './schemas.ts';
 
-type MediaOwnerType = NonNullable<typeof media.$inferSelect.ownerType>;
+type MediaRow = typeof media.$inferSelect;
+type MediaOwnerType = NonNullable<MediaRow['ownerType']>;
 
 const MAX_BYTES_BY_PURPOSE = { photo: MAX_PHOTO_BYTES, document: MAX_DOCUMENT_BYTES };
 
@@ -78,18 +81,31 @@ export async function attachMedia(
     .where(and(isOwnUpload, isNull(media.ownerId)));
 }
 
+/** Loads a file's metadata without checking who may read it. */
+export async function loadMediaRow({ db, caller }: ReadScope, mediaId: string): Promise<MediaRow> {
+  const row = await db.query.media.findFirst({
+    where: matchRecord(media, caller.companyId, mediaId),
+  });
+  if (!row) throw new ApiError('not_found', `No media has id ${mediaId}`);
+  return row;
+}
+
 /** A file is readable by whoever may see its record; until it has one, by its uploader alone. */
+async function canReadMedia(scope: ReadScope, row: MediaRow): Promise<boolean> {
+  const { ownerType: entityType, ownerId: entityId } = row;
+  if (!entityType || !entityId) return row.uploaderId === scope.caller.userId;
+  if (entityType === 'documents') return canReadDocumentFile(scope, buildMediaUrl(row.id));
+  const { removed } = await loadChangedRecords(scope, [{ entityType, entityId }]);
+  return removed.length === 0;
+}
+
 export async function openMedia(
   scope: RequestScope,
   mediaId: string,
 ): Promise<{ mime: string; stream: Readable }> {
-  const { db, caller, mediaDisk } = scope;
-  const row = await db.query.media.findFirst({
-    where: matchRecord(media, caller.companyId, mediaId),
-  });
-  if (row?.ownerType && row.ownerId) {
-    await loadVisibleRecord(scope, row.ownerType, row.ownerId);
-  } else if (row?.uploaderId !== caller.userId) {
+  const { caller, mediaDisk } = scope;
+  const row = await loadMediaRow(scope, mediaId);
+  if (!(await canReadMedia(scope, row))) {
     throw new ApiError('not_found', `No media has id ${mediaId}`);
   }
   return {
