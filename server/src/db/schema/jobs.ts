@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   bigint,
   date,
@@ -10,6 +10,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import {
   JOB_SOURCES,
@@ -71,6 +72,8 @@ export const jobs = pgTable(
     defineCompanyForeignKey(table, table.destinationId, locations),
     uniqueIndex().on(table.companyId, table.jobNumber),
     index().on(table.companyId, table.serviceDate, table.jobNumber),
+    index().on(table.companyId, table.customer, table.serviceDate, table.jobNumber),
+    index().on(table.companyId, table.driverId, table.serviceDate, table.jobNumber),
     index().on(table.companyId, table.updatedAt),
     index().on(table.companyId, table.completedAt),
     index('jobs_unfinished_index')
@@ -101,6 +104,11 @@ export const jobVersions = pgTable(
   ],
 );
 
+/** SQL form of getDocketSerial, with a literal so that queries match the expression indexes. */
+export function buildDocketSerial(docketNo: AnyPgColumn): SQL {
+  return sql`ltrim(${docketNo}, 'ABCDEFGHIJKLMNOPQRSTUVWXYZ')`;
+}
+
 export const jobSteps = pgTable(
   'job_steps',
   {
@@ -130,5 +138,7 @@ export const jobSteps = pgTable(
     index()
       .on(table.companyId, table.docketNo)
       .where(sql`docket_no is not null`),
+    index('job_steps_docket_serial_index').on(table.companyId, buildDocketSerial(table.docketNo)),
+    index().on(table.companyId, table.vehicleId, table.jobId),
   ],
 );

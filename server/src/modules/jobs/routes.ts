@@ -6,8 +6,14 @@ import { requireAccess } from '../access/requireAccess.ts';
 import { runMutation } from '../sync/mutation.ts';
 import { loadVisibleRecord } from '../sync/recordLoaders.ts';
 import { mutationResponses } from '../sync/schemas.ts';
-import { jobConflictSchema, jobEditSchema, jobReceiptSchema, jobSchema } from './schemas.ts';
-import { markJobSeen, saveJob } from './service.ts';
+import {
+  jobBatchSchema,
+  jobConflictSchema,
+  jobEditSchema,
+  jobReceiptSchema,
+  jobSchema,
+} from './schemas.ts';
+import { createJobs, markJobSeen, saveJob } from './service.ts';
 
 const params = z.object({ jobId: idSchema });
 
@@ -45,6 +51,24 @@ jobRoutes.openapi(
     const edit = c.req.valid('json');
     const result = await runMutation(c.var.scope, edit.mutationId, (mutation) =>
       saveJob(mutation, jobId, edit),
+    );
+    return c.json(result, 200);
+  },
+);
+
+jobRoutes.openapi(
+  createRoute({
+    operationId: 'createJobs',
+    summary: 'Create one or more jobs with the same plan, all or none',
+    method: 'put',
+    path: '/job-batches/{batchId}',
+    ...requireAccess('allocator'),
+    request: { params: z.object({ batchId: idSchema }), body: describeJsonBody(jobBatchSchema) },
+    responses: mutationResponses,
+  }),
+  async (c) => {
+    const result = await runMutation(c.var.scope, c.req.valid('param').batchId, (mutation) =>
+      createJobs(mutation, c.req.valid('json')),
     );
     return c.json(result, 200);
   },

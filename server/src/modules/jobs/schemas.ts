@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { MAX_BATCH_JOBS } from '../../domain/jobPlans.ts';
 import { JOB_SOURCES, JOB_STATUSES, JOB_STOPS, VERSIONED_JOB_FIELDS } from '../../domain/jobs.ts';
 import { MAX_JOB_CHECKLISTS, MAX_LOAD_LINES, MAX_QUANTITY } from '../../domain/limits.ts';
 import { errorBodySchema } from '../../http/errors.ts';
@@ -91,6 +92,14 @@ export const jobEditSchema = z
   })
   .openapi('JobEdit');
 
+export const jobBatchSchema = z
+  .object({
+    jobIds: z.array(idSchema).min(1).max(MAX_BATCH_JOBS).describe('In run order'),
+    plan: jobPlanSchema,
+    copiedFromJobId: idSchema.nullable(),
+  })
+  .openapi('JobBatch');
+
 export const jobConflictSchema = z
   .object({ ...errorBodySchema.shape, job: jobSchema })
   .openapi('JobConflict');
@@ -100,4 +109,5 @@ export const jobReceiptSchema = z
   .openapi('JobReceipt');
 
 export type Job = z.infer<typeof jobSchema>;
+export type JobBatch = z.infer<typeof jobBatchSchema>;
 export type JobEdit = z.infer<typeof jobEditSchema>;

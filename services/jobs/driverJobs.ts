@@ -1,0 +1,26 @@
+import type { DriverJobInput, Shift } from '@/services/api/generated/api.schemas';
+import type { Session } from '@/services/session/session';
+import { generateId } from '@/utils/ids';
+
+/** Queues a job for the driver's own run. With `startShift`, the same outbox item also starts it. */
+export async function queueDriverJob(
+  { outbox, services }: Session,
+  { plan, copiedFromJobId, newLocations }: Omit<DriverJobInput, 'startStep'>,
+  startShift?: Shift,
+): Promise<void> {
+  const createdAt = services.clock.now().toISOString();
+  await outbox.enqueue('driverJob', {
+    id: generateId(),
+    createdAt,
+    plan,
+    copiedFromJobId,
+    newLocations: newLocations.filter(({ id }) => [plan.originId, plan.destinationId].includes(id)),
+    startStep: startShift && {
+      id: generateId(),
+      shiftId: startShift.id,
+      vehicleId: startShift.vehicleId,
+      occurredAt: createdAt,
+    },
+  });
+  services.haptics.signalSuccess();
+}
