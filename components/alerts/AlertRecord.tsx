@@ -5,22 +5,25 @@ import { AnswerList } from '@/components/checklists/AnswerList';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Text } from '@/components/ui/Text';
+import { useJobQuery } from '@/hooks/jobs/useJobQuery';
 import { useSession } from '@/hooks/session/useSession';
-import { useRecords } from '@/hooks/sync/useRecords';
+import { useRecord, useRecords } from '@/hooks/sync/useRecords';
+import { canReceiveMessages } from '@/server/src/domain/messages';
 import { getChecklistResult } from '@/services/api/generated/api';
 import type { Alert } from '@/services/api/generated/api.schemas';
-import { describeJob } from '@/services/sync/selectors';
+import { selectJobRoute } from '@/services/sync/selectors';
+import { formatJobNumber, formatRoute } from '@/utils/jobFormat';
+import { joinDetails } from '@/utils/textFormat';
 
 function ChecklistAnswers({ resultId }: { resultId: string }): ReactNode {
   const { api } = useSession();
-  const {
-    data: result,
-    error,
-    refetch,
-  } = useQuery({
+  const syncedResult = useRecord('checklistResults', resultId);
+  const { data, error, refetch } = useQuery({
     queryKey: ['checklistResult', resultId],
     queryFn: () => getChecklistResult(resultId, api),
+    enabled: !syncedResult,
   });
+  const result = syncedResult ?? data;
   if (!result) return <LoadingState error={error} onRetry={refetch} />;
   return (
     <>
@@ -33,7 +36,11 @@ function ChecklistAnswers({ resultId }: { resultId: string }): ReactNode {
 }
 
 function JobLink({ jobId }: { jobId: string }): ReactNode {
-  const detail = useRecords((records) => describeJob(records, jobId));
+  const { data: job } = useJobQuery(jobId);
+  const detail = useRecords(
+    (records) =>
+      job && joinDetails(formatJobNumber(job), formatRoute(selectJobRoute(records, job))),
+  );
   return (
     <LinkCard
       icon="cube-outline"
@@ -44,10 +51,23 @@ function JobLink({ jobId }: { jobId: string }): ReactNode {
   );
 }
 
-/** The records that an alert is about. */
+function ThreadLink({ driverId }: { driverId: string }): ReactNode {
+  const driver = useRecord('users', driverId);
+  if (!driver || !canReceiveMessages(driver)) return null;
+  return (
+    <LinkCard
+      icon="chatbubble-outline"
+      title={`Message ${driver.name}`}
+      onPress={() => router.push(`/allocator/messages/${driverId}`)}
+    />
+  );
+}
+
+/** The driver and the records that an alert is about. */
 export function AlertRecord({ alert }: { alert: Alert }): ReactNode {
   return (
     <>
+      <ThreadLink driverId={alert.driverId} />
       {alert.jobId !== null && <JobLink jobId={alert.jobId} />}
       {alert.checklistResultId !== null && <ChecklistAnswers resultId={alert.checklistResultId} />}
     </>

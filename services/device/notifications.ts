@@ -21,14 +21,26 @@ export interface LocalNotification extends NotificationTarget {
 }
 
 export interface Notifications {
+  getPermission: () => Promise<{ granted: boolean; canAskAgain: boolean }>;
   requestPermission: () => Promise<boolean>;
   /** Shows the notification at `date`, or at once without one. */
   post: (notification: LocalNotification, date?: Date) => Promise<void>;
+  /** Removes a notification that is scheduled and not yet shown. */
   cancel: (id: string) => Promise<void>;
+  /** Removes a shown notification from the tray. */
+  dismiss: (id: string) => Promise<void>;
   /** Removes every shown and scheduled notification. */
   clear: () => Promise<void>;
   /** Also reports, once, the tap that launched the app. */
   subscribeToTaps: (listener: (target: NotificationTarget) => void) => () => void;
+}
+
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Jobs, messages and rests',
+    importance: ExpoNotifications.AndroidImportance.HIGH,
+  });
 }
 
 export function createExpoNotifications(): Notifications {
@@ -42,18 +54,17 @@ export function createExpoNotifications(): Notifications {
   });
 
   return {
+    getPermission: () => ExpoNotifications.getPermissionsAsync(),
+
     async requestPermission() {
       // Android 13 shows the permission prompt only once a channel exists.
-      if (Platform.OS === 'android') {
-        await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
-          name: 'Jobs, messages and rests',
-          importance: ExpoNotifications.AndroidImportance.HIGH,
-        });
-      }
+      await createChannel();
       return (await ExpoNotifications.requestPermissionsAsync()).granted;
     },
 
     async post({ id, title, body, ...target }, date) {
+      // Before Android 13 no permission is requested, so the channel may not exist yet.
+      await createChannel();
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: target },
@@ -68,6 +79,7 @@ export function createExpoNotifications(): Notifications {
     },
 
     cancel: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
+    dismiss: (id) => ExpoNotifications.dismissNotificationAsync(id),
 
     async clear() {
       await ExpoNotifications.cancelAllScheduledNotificationsAsync();

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { AlertCard } from '@/components/alerts/AlertCard';
+import { NotificationNotice } from '@/components/messages/NotificationNotice';
 import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -10,6 +11,7 @@ import { List, ListToolbar } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { useOpenAlertCount } from '@/hooks/alerts/useOpenAlertCount';
 import { useRecordList } from '@/hooks/sync/useRecords';
+import { listOpenAlerts, listResolvedAlerts } from '@/server/src/domain/alerts';
 
 const FILTER_OPTIONS = [
   { value: false, label: 'Open' },
@@ -19,14 +21,13 @@ const FILTER_OPTIONS = [
 export default function AlertsRoute(): ReactNode {
   const [showsResolved, setShowsResolved] = useState(false);
   const openCount = useOpenAlertCount();
-  const alerts = useRecordList('alerts')
-    .filter((alert) => Boolean(alert.resolvedAt) === showsResolved)
-    .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+  const alerts = useRecordList('alerts');
 
   return (
     <Screen scrollable={false} header={<TabHeader title="Alerts" subtitle={`${openCount} open`} />}>
       <ListToolbar>
         <SyncBanner />
+        <NotificationNotice />
         <ChipGroup
           label="Show"
           options={FILTER_OPTIONS}
@@ -35,7 +36,7 @@ export default function AlertsRoute(): ReactNode {
         />
       </ListToolbar>
       <List
-        data={alerts}
+        data={showsResolved ? listResolvedAlerts(alerts) : listOpenAlerts(alerts)}
         renderItem={({ item }) => (
           <AlertCard alert={item} onPress={() => router.push(`/allocator/alerts/${item.id}`)} />
         )}
@@ -45,7 +46,7 @@ export default function AlertsRoute(): ReactNode {
               icon="shield-checkmark-outline"
               tone="success"
               title={showsResolved ? 'Nothing resolved this week' : 'No open alerts'}
-              message="Failed checks, short loads and breaches appear here as they happen."
+              message="Reported problems, failed checks, short loads and breaches appear here as they happen."
             />
           </FirstSyncState>
         }

@@ -1,5 +1,22 @@
-import { resolveAlert } from '@/services/api/generated/api';
-import type { OutboxOperation } from './operation';
+import { PROBLEM_DEFINITIONS } from '@/server/src/domain/problems';
+import { reportProblem, resolveAlert } from '@/services/api/generated/api';
+import type { ProblemReport } from '@/services/api/generated/api.schemas';
+import { describePhotos, type OutboxOperation } from './operation';
+
+const problemReport: OutboxOperation<ProblemReport & { id: string }> = {
+  kind: 'capture',
+  send: ({ id, ...report }, api) => reportProblem(id, report, api),
+  // Drivers hold no alerts.
+  apply: () => ({}),
+  // jobId is not listed, so that a refused step of that job never holds the report back.
+  getRecordIds: ({ id }) => ({ writes: [id] }),
+  getMedia: ({ photoUrls }) => describePhotos(photoUrls),
+  describe: ({ reason }) => ({
+    icon: 'megaphone-outline',
+    title: 'Problem report',
+    detail: PROBLEM_DEFINITIONS[reason].label,
+  }),
+};
 
 const alertResolution: OutboxOperation<{
   id: string;
@@ -28,4 +45,4 @@ const alertResolution: OutboxOperation<{
   }),
 };
 
-export const alertOperations = { alertResolution };
+export const alertOperations = { alertResolution, problemReport };
