@@ -4,6 +4,7 @@ import { companies, users } from '../src/db/schema/index.ts';
 import { createJob, sendStep } from './support/apiActions.ts';
 import { createApiClient } from './support/apiClient.ts';
 import { test } from './support/fixtures.ts';
+import { connectLive } from './support/liveClient.ts';
 
 function updateCompany(server, company, values) {
   return server.db.update(companies).set(values).where(eq(companies.id, company.id));
@@ -64,6 +65,12 @@ describe('sessions', () => {
   test('refuses the access token after sign-out', async ({ driver }) => {
     await driver.post('/auth/logout', { refreshToken: driver.refreshToken });
     expect((await driver.get('/sync')).status).toBe(401);
+  });
+
+  test('closes the socket at sign-out', async ({ server, driver }) => {
+    const live = await connectLive(server.url, driver);
+    await driver.post('/auth/logout', { refreshToken: driver.refreshToken });
+    expect((await live.closed).reason).toBe('invalid_token');
   });
 
   test('refuses the refresh token of an archived user', async ({ server, driver }) => {

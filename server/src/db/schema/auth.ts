@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineCompanyForeignKey, instant } from './columns.ts';
 import { users } from './users.ts';
 
@@ -16,3 +16,27 @@ export const sessions = pgTable(
     index().on(table.companyId, table.userId),
   ],
 );
+
+/** Invite and password-reset links. */
+export const accountLinks = pgTable(
+  'account_links',
+  {
+    tokenHash: text().primaryKey(),
+    companyId: uuid().notNull(),
+    userId: uuid().notNull(),
+    expiresAt: instant().notNull(),
+    usedAt: instant(),
+  },
+  (table) => [
+    defineCompanyForeignKey(table, table.userId, users),
+    index().on(table.companyId, table.userId),
+  ],
+);
+
+/** rate-limiter-flexible requires these column names, in this order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  /** Epoch milliseconds. */
+  expire: bigint({ mode: 'number' }),
+});

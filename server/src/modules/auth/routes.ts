@@ -1,11 +1,24 @@
 import { createRoute } from '@hono/zod-openapi';
 import { describeJsonBody, describeResponses, errorResponse } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
+import { getClientAddress } from './clientAddress.ts';
+import { inviteRoutes } from './inviteRoutes.ts';
+import { passwordRoutes } from './passwordRoutes.ts';
+import {
+  countFailure,
+  limitAddressFailures,
+  openAttemptCounter,
+  setRetryAfterHeader,
+} from './rateLimits.ts';
 import { authSessionSchema, credentialsSchema, refreshTokenBodySchema } from './schemas.ts';
 import { deleteSession, refreshSession } from './sessions.ts';
 import { signIn } from './signIn.ts';
 
 export const authRoutes = createRouter();
+
+authRoutes.use('/auth/*', setRetryAfterHeader);
+authRoutes.route('/', inviteRoutes);
+authRoutes.route('/', passwordRoutes);
 
 authRoutes.openapi(
   createRoute({
@@ -16,7 +29,14 @@ authRoutes.openapi(
     request: { body: describeJsonBody(credentialsSchema) },
     responses: describeResponses(authSessionSchema, 'The new session'),
   }),
-  async (c) => c.json(await signIn(c.var.dependencies, c.req.valid('json')), 200),
+  async (c) => {
+    const { dependencies } = c.var;
+    const clientAddress = getClientAddress(c);
+    const session = await limitAddressFailures(dependencies, clientAddress, () =>
+      signIn(dependencies, c.req.valid('json'), clientAddress),
+    );
+    return c.json(session, 200);
+  },
 );
 
 authRoutes.openapi(
@@ -28,8 +48,19 @@ authRoutes.openapi(
     request: { body: describeJsonBody(refreshTokenBodySchema) },
     responses: describeResponses(authSessionSchema, 'The refreshed session'),
   }),
-  async (c) =>
-    c.json(await refreshSession(c.var.dependencies, c.req.valid('json').refreshToken), 200),
+  async (c) => {
+    const { dependencies } = c.var;
+    // Not checked in advance: failures from an address must never interrupt a valid session there.
+    const counter = openAttemptCounter(
+      dependencies,
+      'refreshFailureByAddress',
+      getClientAddress(c),
+    );
+    const session = await countFailure(counter, () =>
+      refreshSession(dependencies, c.req.valid('json').refreshToken),
+    );
+    return c.json(session, 200);
+  },
 );
 
 authRoutes.openapi(

@@ -5,8 +5,10 @@ import { sessions } from '../../db/schema/index.ts';
 import type { Clock, Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { loadCaller } from '../access/caller.ts';
+import { runCompanyTransaction } from '../sync/changeLog.ts';
 import { loadVisibleRecord } from '../sync/recordLoaders.ts';
 import { generateOpaqueToken, hashOpaqueToken } from './opaqueTokens.ts';
+import { openAttemptCounter } from './rateLimits.ts';
 import type { AuthSession } from './schemas.ts';
 
 const SESSION_IDLE_DAYS = 90;
@@ -67,9 +69,18 @@ export async function refreshSession(
     )
     .returning({ id: sessions.id });
   if (!session) throw new ApiError('invalid_token', 'refreshToken is unknown or expired');
+  await openAttemptCounter(dependencies, 'refreshBySession', session.id).consume();
   return buildAuthSession(dependencies, session.id, refreshToken);
 }
 
+/** The recorded change makes the session's socket re-check its access, which closes it. */
 export async function deleteSession({ db }: Dependencies, refreshToken: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.refreshTokenHash, hashOpaqueToken(refreshToken)));
+  const session = await db.query.sessions.findFirst({
+    where: eq(sessions.refreshTokenHash, hashOpaqueToken(refreshToken)),
+  });
+  if (!session) return;
+  await runCompanyTransaction(db, session.companyId, async (transaction) => {
+    await transaction.db.delete(sessions).where(eq(sessions.id, session.id));
+    transaction.recordChange('users', session.userId, [session.userId]);
+  });
 }

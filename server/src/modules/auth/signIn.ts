@@ -1,29 +1,34 @@
-import { hash, verify } from '@node-rs/argon2';
 import { and, eq, isNull } from 'drizzle-orm';
 import { users } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { normaliseEmail } from '../../domain/accounts.ts';
 import { ApiError } from '../../http/errors.ts';
+import { matchesPassword } from './passwords.ts';
+import { openAttemptCounter } from './rateLimits.ts';
 import type { AuthSession, Credentials } from './schemas.ts';
 import { createSession } from './sessions.ts';
 
-async function verifyPassword(passwordHash: string | null, password: string): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, password);
-  // Hash anyway, so that the response time does not reveal whether the account exists.
-  await hash(password);
-  return false;
-}
-
 export async function signIn(
   dependencies: Dependencies,
-  { email, password }: Credentials,
+  credentials: Credentials,
+  clientAddress: string,
 ): Promise<AuthSession> {
+  const email = normaliseEmail(credentials.email);
+  // Counted before the check, so that concurrent guesses cannot exceed the limit. In this order,
+  // one address cannot use up the attempts of the account's owner at another.
+  const counters = [
+    openAttemptCounter(dependencies, 'signInByEmailAndAddress', `${clientAddress} ${email}`),
+    openAttemptCounter(dependencies, 'signInByEmail', email),
+  ];
+  for (const counter of counters) await counter.consume();
+
   const user = await dependencies.db.query.users.findFirst({
-    where: and(eq(users.email, normaliseEmail(email)), isNull(users.archivedAt)),
+    where: and(eq(users.email, email), isNull(users.archivedAt)),
   });
-  const isPasswordCorrect = await verifyPassword(user?.passwordHash ?? null, password);
+  const isPasswordCorrect = await matchesPassword(user?.passwordHash, credentials.password);
   if (!user || !isPasswordCorrect) {
     throw new ApiError('invalid_credentials', 'email or password is incorrect');
   }
+  await Promise.all(counters.map((counter) => counter.reset()));
   return createSession(dependencies, user);
 }
