@@ -29,7 +29,7 @@ function normaliseSymbols(text: string): string {
     .replace(/[º˚]/g, '°')
     .replace(/[′‘’]/g, "'")
     .replace(/[″“”]/g, '"')
-    .replace(/[\s()[\]]+/g, ' ')
+    .replace(/\s+/g, ' ')
     .trim()
     .toUpperCase();
 }
@@ -48,7 +48,9 @@ function sumAngleParts(parts: string[]): number | null {
 }
 
 function parseAngle(text: string): Angle | null {
-  const [, prefix, sign, digits, suffix] = ANGLE_PATTERN.exec(normaliseSymbols(text)) ?? [];
+  // A spreadsheet's accounting format writes -33.86 as (33.86).
+  const signedText = normaliseSymbols(text).replace(/^\((.*)\)$/, '-$1');
+  const [, prefix, sign, digits, suffix] = ANGLE_PATTERN.exec(signedText) ?? [];
   if (!digits || (prefix && suffix)) return null;
   const hemisphere = prefix || suffix;
   const parts = digits.split(/[°'" ]+/).filter(Boolean);
@@ -106,7 +108,7 @@ export function parseCoordinates(input: string): CoordinatesResult {
   const link = LINK_PATTERN.exec(input)?.[0];
   if (link) return parseMapLink(link);
 
-  const text = normaliseSymbols(input);
+  const text = normaliseSymbols(input).replace(/^[([](.*)[)\]]$/, '$1');
   // "-33,86" is one angle with a decimal comma, not the pair (-33, 86).
   if (text.length > MAX_PAIR_LENGTH || parseAngle(text)) return INVALID_RESULT;
   const [pair, otherPair] = listAnglePairs(text);
