@@ -1,11 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { AuthScreen } from '@/components/auth/AuthScreen';
+import { ForgotPasswordButton } from '@/components/auth/ForgotPasswordButton';
+import { PasswordField } from '@/components/auth/PasswordField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Row } from '@/components/ui/Layout';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/services/api/errors';
 import { signIn } from '@/services/api/generated/api';
@@ -52,21 +56,25 @@ export default function SignInRoute(): ReactNode {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
+      <PasswordField
         control={control}
         name="password"
         label="Password"
-        icon="lock-closed-outline"
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
-        returnKeyType="go"
         onSubmitEditing={() => void submitForm()}
       />
       {errorMessage !== undefined && (
         <Banner tone="danger" icon="alert-circle" title={errorMessage} />
       )}
       <Button label="Sign in" isBusy={formState.isSubmitting} onPress={() => void submitForm()} />
+      <Row wrap gap="none" justify="space-between">
+        <Button
+          size="compact"
+          variant="text"
+          label="I have an invite"
+          onPress={() => router.push('/invite')}
+        />
+        <ForgotPasswordButton />
+      </Row>
       {services.SignInExtension && <services.SignInExtension onSignIn={signInWith} />}
     </AuthScreen>
   );

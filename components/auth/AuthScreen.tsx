@@ -1,14 +1,14 @@
-import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { VersionText } from '@/components/settings/VersionText';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
 import { BrandPanel } from './BrandPanel';
 
-/** The frame of the screens that a signed-out user sees. */
+/** The frame of the sign-in and invite screens. */
 export function AuthScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
@@ -26,9 +26,7 @@ export function AuthScreen({ title, children }: { title: string; children: React
         </Text>
         {children}
       </Column>
-      <Text variant="caption" color="muted" align="center">
-        Version {Constants.expoConfig?.version}
-      </Text>
+      <VersionText />
     </KeyboardAwareScrollView>
   );
 }

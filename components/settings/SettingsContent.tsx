@@ -1,35 +1,75 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SignOutButton } from '@/components/auth/SignOutButton';
-import { Card } from '@/components/ui/Card';
-import { ItemRow } from '@/components/ui/ItemRow';
+import { PinSettingsCard } from '@/components/pin/PinSettingsCard';
 import { LinkCard } from '@/components/ui/LinkCard';
+import { Text } from '@/components/ui/Text';
+import { ProfileCard } from '@/components/users/ProfileCard';
 import { useCurrentUser } from '@/hooks/session/useAccount';
-import { useUnsyncedItems } from '@/hooks/sync/useSyncStatus';
 import { useServices } from '@/hooks/useRuntime';
-import { formatCount } from '@/utils/textFormat';
+import { PreferencesCard } from './PreferencesCard';
+import { SyncStatusCard } from './SyncStatusCard';
+import { VersionText } from './VersionText';
+
+function DriverWorkLinks(): ReactNode {
+  return (
+    <>
+      <LinkCard
+        icon="calendar-outline"
+        title="My history"
+        detail="Past shifts, loads and dockets"
+        onPress={() => router.push('/driver/history')}
+      />
+      <LinkCard
+        icon="warning-outline"
+        tone="warning"
+        title="Report a problem"
+        detail="Tell the office, with a photo"
+        onPress={() => router.push('/driver/problem')}
+      />
+    </>
+  );
+}
+
+function DriverPrivacyCards(): ReactNode {
+  return (
+    <>
+      <LinkCard
+        icon="location-outline"
+        title="Location sharing"
+        detail="What is shared, and when"
+        onPress={() => router.push('/driver/location')}
+      />
+      <PinSettingsCard />
+    </>
+  );
+}
 
 export function SettingsContent(): ReactNode {
   const { SettingsExtension } = useServices();
   const user = useCurrentUser();
-  const unsyncedCount = useUnsyncedItems().length;
+  const isDriver = user.role === 'driver';
   return (
     <>
-      <Card padding="md">
-        <ItemRow icon="person-outline" title={user.name} detail={user.email} />
-      </Card>
+      <ProfileCard user={user} />
+      <SyncStatusCard />
+      {isDriver && <DriverWorkLinks />}
+      <Text role="heading" variant="section">
+        Preferences
+      </Text>
+      <PreferencesCard />
+      <Text role="heading" variant="section">
+        Privacy and security
+      </Text>
+      {isDriver && <DriverPrivacyCards />}
       <LinkCard
-        icon="sync-outline"
-        title="Sync"
-        detail={
-          unsyncedCount > 0
-            ? `${formatCount(unsyncedCount, 'record')} not synced`
-            : 'Everything is synced'
-        }
-        onPress={() => router.push('/sync')}
+        icon="key-outline"
+        title="Change password"
+        onPress={() => router.push('/password')}
       />
       {SettingsExtension && <SettingsExtension />}
       <SignOutButton />
+      <VersionText />
     </>
   );
 }

@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useSession } from '@/hooks/session/useSession';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useDriverReleaseNotice } from '@/hooks/users/useDriverReleaseNotice';
+import { useSaveAction } from '@/hooks/useSaveAction';
+import type { User } from '@/services/api/generated/api.schemas';
+import { generateId } from '@/utils/ids';
+
+export function ArchiveUserButton({ user }: { user: User }): ReactNode {
+  const { outbox, services } = useSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isServerReachable = useSyncStatus('isServerReachable');
+  const paragraphs = [
+    isServerReachable
+      ? "They'll be signed out at once. Their past work is kept."
+      : "You're offline, so they keep their access until this phone reconnects.",
+    useDriverReleaseNotice(user.id),
+    'Restoring them lets them sign in and upload anything unsynced.',
+  ];
+  const archiveUser = useSaveAction(() =>
+    outbox.enqueue('userArchival', {
+      id: generateId(),
+      userId: user.id,
+      archivedAt: services.clock.now().toISOString(),
+    }),
+  );
+
+  return (
+    <>
+      <Button
+        size="compact"
+        variant="dangerText"
+        icon="archive-outline"
+        label="Archive user"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Archive this user?"
+          message={paragraphs.filter(Boolean).join('\n\n')}
+          confirmLabel="Archive"
+          onConfirm={archiveUser}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
