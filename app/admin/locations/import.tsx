@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { ImportScreen } from '@/components/admin/imports/ImportScreen';
+
+export default function ImportLocationsRoute(): ReactNode {
+  return <ImportScreen importType="locations" />;
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { parseCoordinates } from '@/server/src/domain/coordinateParsing';
+import { DEFAULT_FENCE_RADIUS_M, parseFenceRadiusM } from '@/server/src/domain/fenceRadius';
+import type { Location, LocationDetails } from '@/services/api/generated/api.schemas';
+import {
+  allowBlankText,
+  createParsedTextSchema,
+  createRequiredTextSchema,
+  createUniqueNameCheck,
+} from './formFields';
+
+export interface LocationForm {
+  name: string;
+  address: string;
+  coordinates: string;
+  radiusM: string;
+}
+
+export const BLANK_LOCATION_FORM: LocationForm = {
+  name: '',
+  address: '',
+  coordinates: '',
+  radiusM: String(DEFAULT_FENCE_RADIUS_M),
+};
+
+export function createLocationSchema(
+  locations: Location[],
+  locationId: string | undefined,
+): z.ZodType<LocationDetails, LocationForm> {
+  return z
+    .object({
+      name: createRequiredTextSchema('Enter a name').superRefine(
+        createUniqueNameCheck(locations, locationId),
+      ),
+      address: z.string().trim(),
+      coordinates: allowBlankText(createParsedTextSchema(parseCoordinates)),
+      radiusM: createParsedTextSchema(parseFenceRadiusM),
+    })
+    .transform(({ coordinates, ...fields }) => ({
+      ...fields,
+      lat: null,
+      lng: null,
+      ...coordinates,
+    }));
+}
+
+export function formatCoordinatesField({ lat, lng }: Pick<LocationDetails, 'lat' | 'lng'>): string {
+  return lat === null || lng === null ? '' : `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+}
+
+export function convertLocationToForm(location: LocationDetails): LocationForm {
+  const { name, address, radiusM } = location;
+  return { name, address, coordinates: formatCoordinatesField(location), radiusM: String(radiusM) };
+}
