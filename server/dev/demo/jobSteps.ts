@@ -13,12 +13,14 @@ import { recordJobStep } from '../../src/modules/jobSteps/service.ts';
 import type { DemoActor } from './actor.ts';
 import { drawDocket, drawSignature, drawStockpile } from './images.ts';
 import type { DemoJob } from './jobs.ts';
+import { recordDemoMass } from './massRecords.ts';
 import { buildPassedChecklist, type DemoShift } from './shifts.ts';
 
 export interface DemoLoad extends DemoJob {
   /** Unique per load. Varies its docket number, quantity, timing and photos. */
   serial: number;
   isShort: boolean;
+  isReweighed: boolean;
 }
 
 const MINUTES_BEFORE_STEP: Record<JobStepKind, number> = {
@@ -59,13 +61,16 @@ async function buildProof(driver: DemoActor, load: DemoLoad, kind: ProofKind): P
   };
 }
 
+function getLoadedKg({ serial }: DemoLoad): number {
+  return 31_400 + ((serial * 7) % 36) * 20;
+}
+
 function buildQuantities(load: DemoLoad, isShort: boolean): StepQuantity[] {
-  const loadedKg = 31_400 + ((load.serial * 7) % 36) * 20;
   return load.plan.loadLines.map(({ id, product, unit }) => ({
     loadLineId: id,
     product,
     unit,
-    quantity: (loadedKg - (isShort ? 1240 : 0)) / 1000,
+    quantity: (getLoadedKg(load) - (isShort ? 1240 : 0)) / 1000,
     varianceReason: isShort ? 'Stuck in body' : null,
   }));
 }
@@ -106,13 +111,16 @@ function buildWaitEvents(
 
 /** Records the first `stepCount` steps of a job. */
 export async function recordDemoSteps(
-  { driver, shiftId }: DemoShift,
+  shift: DemoShift,
   load: DemoLoad,
   stepCount: number,
 ): Promise<void> {
+  const { driver, shiftId } = shift;
+  const weighing = { jobId: load.id, loadedKg: getLoadedKg(load), isReweighed: load.isReweighed };
   let latestWaits: WaitEventInput[] = [];
   for (const kind of JOB_STEP_KINDS.slice(0, stepCount)) {
     driver.advanceMinutes(MINUTES_BEFORE_STEP[kind] + (kind === 'load' ? load.serial % 9 : 0));
+    if (kind === 'depart') await recordDemoMass(shift, weighing);
     const waitEvents = buildWaitEvents(driver, load, kind, latestWaits);
     if (waitEvents.length > 0) latestWaits = waitEvents;
     const captures = await buildCaptures(driver, load, kind);

@@ -6,6 +6,7 @@ import type { DemoCompany } from './company.ts';
 import { editDemoJob, planDemoJob } from './jobs.ts';
 import { recordDemoSteps } from './jobSteps.ts';
 import { DEMO_ROUTES, type DemoRoute } from './referenceData.ts';
+import { correctDemoRest, logDemoRest } from './rests.ts';
 import { failDemoPrestart, startDemoShift } from './shifts.ts';
 
 interface DemoRun {
@@ -17,6 +18,9 @@ interface DemoRun {
   stepCount: number;
   shortJobIndex?: number;
   changedJobIndex?: number;
+  reweighedJobIndex?: number;
+  /** The job after which the driver rests. */
+  restJobIndex?: number;
 }
 
 const { roadBase, sand, fill } = DEMO_ROUTES;
@@ -38,8 +42,10 @@ const TODAYS_RUNS: DemoRun[] = [
     driverName: 'Driver Two',
     rego: 'XQ42TR',
     routes: [sand, sand, sand, sand, sand, sand],
-    startedMinutesAgo: 230,
+    startedMinutesAgo: 250,
     stepCount: 16,
+    reweighedJobIndex: 1,
+    restJobIndex: 1,
   },
   {
     driverName: 'Driver Three',
@@ -59,8 +65,9 @@ const TODAYS_RUNS: DemoRun[] = [
     driverName: 'Driver Five',
     rego: 'XQ45TR',
     routes: [fill, roadBase, sand],
-    startedMinutesAgo: 290,
+    startedMinutesAgo: 310,
     stepCount: 18,
+    restJobIndex: 1,
   },
   {
     driverName: 'Driver Six',
@@ -82,6 +89,7 @@ async function seedRun(
   const allocator = new DemoActor(company, 'Allocator One', startTime.minus({ hours: 1 }));
   const driver = new DemoActor(company, run.driverName, startTime);
   const shift = run.stepCount > 0 ? await startDemoShift(driver, run.rego) : null;
+  const addRest = daysAgo === 1 ? correctDemoRest : logDemoRest;
 
   for (const [index, route] of run.routes.entries()) {
     const pickupTime = startTime.plus({ minutes: 20 + index * MINUTES_PER_JOB });
@@ -92,9 +100,15 @@ async function seedRun(
       pickupTime,
     });
     await driver.mutate((mutation) => markJobSeen(mutation, job.id, 1));
-    const load = { ...job, serial: firstSerial + index, isShort: index === run.shortJobIndex };
+    const load = {
+      ...job,
+      serial: firstSerial + index,
+      isShort: index === run.shortJobIndex,
+      isReweighed: index === run.reweighedJobIndex,
+    };
     if (shift)
       await recordDemoSteps(shift, load, Math.max(0, run.stepCount - index * STEPS_PER_JOB));
+    if (shift && index === run.restJobIndex) await addRest(shift);
     if (index === run.changedJobIndex)
       await editDemoJob(allocator, job, { notes: 'Bay 3 is closed. Tip in bay 5.' });
   }
@@ -113,6 +127,7 @@ function buildPastRuns(daysAgo: number): DemoRun[] {
       routes: routes.slice(0, jobCount),
       startedMinutesAgo: 240,
       stepCount: jobCount * STEPS_PER_JOB,
+      restJobIndex: jobCount > 1 ? jobCount - 2 : undefined,
     };
   });
 }

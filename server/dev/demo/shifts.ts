@@ -40,6 +40,10 @@ export async function startDemoShift(driver: DemoActor, rego: string): Promise<D
   const prestart = buildPassedChecklist(driver, 'prestart');
   await driver.mutate((mutation) => startShift(mutation, shiftId, { vehicleId, prestart }));
   driver.advanceMinutes(8);
+  const fatigueChecklist = buildPassedChecklist(driver, 'fatigue');
+  await driver.mutate((mutation) =>
+    submitChecklistResult(mutation, { ...fatigueChecklist, vehicleId, shiftId, jobId: null }),
+  );
   return { driver, shiftId, rego };
 }
 

@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { FATIGUE_EVENT_KINDS } from '../../domain/fatigue.ts';
+import { FATIGUE_EVENT_KINDS } from '../../domain/fatigueEvents.ts';
 import {
   companyRecordColumns,
   defineCompanyForeignKey,
@@ -17,6 +17,9 @@ export const fatigueEvents = pgTable(
     shiftId: uuid().notNull(),
     kind: text({ enum: FATIGUE_EVENT_KINDS }).notNull(),
     at: instant().notNull(),
+    /** Both are set on an event that the driver added afterwards. */
+    correctionReason: text(),
+    correctedAt: instant(),
   },
   (table) => [
     defineCompanyPrimaryKey(table),

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
-import { matchRecord } from '../../db/companyRecords.ts';
 import { shifts } from '../../db/schema/index.ts';
 import { getChecklistOutcome } from '../../domain/checklists.ts';
+import { resolveShiftEnd } from '../../domain/shifts.ts';
 import { isVehicleOutOfService } from '../../domain/vehicles.ts';
 import { ApiError } from '../../http/errors.ts';
 import { raiseAlert } from '../alerts/service.ts';
@@ -11,6 +11,7 @@ import { insertFatigueEvent } from '../fatigue/service.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import { loadVisibleRecord } from '../sync/recordLoaders.ts';
 import type { Shift, ShiftStart } from './schemas.ts';
+import { saveShiftEnd } from './shiftEnd.ts';
 
 async function closeShift(
   mutation: Mutation,
@@ -18,12 +19,8 @@ async function closeShift(
   workEnd: { id: string; at: string },
 ): Promise<void> {
   const { id: shiftId, driverId } = shift;
-  const endAt = workEnd.at > shift.startAt ? workEnd.at : shift.startAt;
-  await mutation.db
-    .update(shifts)
-    .set({ status: 'closed', endAt })
-    .where(matchRecord(shifts, mutation.companyId, shiftId));
-  mutation.recordChange('shifts', shiftId, [driverId]);
+  const endAt = resolveShiftEnd(shift, workEnd.at);
+  await saveShiftEnd(mutation, shift, endAt);
   await insertFatigueEvent(mutation, {
     id: workEnd.id,
     driverId,
