@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { borderWidths, spacing } from '@/constants/theme';
+import { useTimeZone } from '@/hooks/session/useAccount';
+import { useRecord } from '@/hooks/sync/useRecords';
+import { useToday } from '@/hooks/useClock';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { TimelineEntry } from '@/services/reports/timelineEntry';
+import { formatDayAndTime } from '@/utils/dateFormat';
+import { joinDetails } from '@/utils/textFormat';
+
+export function TimelineRow({
+  entry,
+  isLast,
+}: {
+  entry: TimelineEntry;
+  isLast: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const author = useRecord('users', entry.authorId);
+  const time = formatDayAndTime(entry.at, useTimeZone(), useToday());
+  return (
+    <Row accessible align="stretch">
+      <Column gap="none" align="center">
+        <Tile round icon={entry.icon} tone={entry.tone} />
+        {!isLast && <View style={styles.connector} />}
+      </Column>
+      <Column grow gap="xxs" style={!isLast && styles.text}>
+        <Text variant="label">{entry.title}</Text>
+        <Text variant="caption" color="muted">
+          {joinDetails(time, author?.name)}
+        </Text>
+        {entry.details.filter(Boolean).map((detail, index) => (
+          <Text key={index}>{detail}</Text>
+        ))}
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    connector: { flex: 1, width: borderWidths.strong, backgroundColor: colors.border },
+    text: { paddingBottom: spacing.md },
+  }),
+);

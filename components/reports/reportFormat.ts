@@ -1,0 +1,13 @@
+import { formatMeasurement, type Measurement } from '@/server/src/domain/quantities';
+import { sumByUnit } from '@/server/src/domain/reports';
+import { formatNumber } from '@/utils/textFormat';
+
+/** Example: "12.5 h". */
+export function formatDecimalHours(minutes: number): string {
+  return `${formatNumber(minutes / 60)} h`;
+}
+
+/** One line for each unit. */
+export function formatTotals(measurements: Measurement[]): string {
+  return sumByUnit(measurements).map(formatMeasurement).join('\n');
+}

@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { startShift } from '@/server/test/support/apiActions';
+import { deliverJob } from '@/server/test/support/deliveries';
+import { launchApp } from '../support/testApp';
+import { setUpCompany } from '../support/testCompany';
+import { waitUntil } from '../support/waitUntil';
+
+async function openReports() {
+  const context = await setUpCompany();
+  const shift = await startShift(context.driver, context.company);
+  await deliverJob(
+    { ...context, shift },
+    { customer: 'A & B 100%', lines: [{ drop: 12.5, unit: 'm3' }] },
+  );
+  await deliverJob({ ...context, shift }, { lines: [{ drop: 31.84 }] });
+  return launchApp(context.company.allocator, { url: '/allocator/reports' });
+}
+
+test("exports one customer's loads with the byte order mark intact", async () => {
+  const app = await openReports();
+  const { shareCsv } = app.device.services.fileExporter;
+
+  await app.tap(/Loads for invoicing/);
+  await app.tap(/A & B 100%/);
+  await screen.findByText('J-1001 · A & B 100%');
+  await app.tap('Export CSV');
+  await waitUntil(() => shareCsv.mock.calls.length > 0);
+
+  const [path, bytes] = shareCsv.mock.lastCall;
+  const csv = Buffer.from(bytes).toString();
+  expect(path).toMatch(/\/Loads-for-invoicing-A-B-100-[\d-]{10}-to-[\d-]{10}\.csv$/);
+  expect(csv).toMatch(/^\uFEFFDelivered,.*\r\n.*,A & B 100%,.*,12\.5,m³,.*\r\n$/);
+});
+
+test('a report that fails offline loads on Retry', async () => {
+  const app = await openReports();
+  app.device.setOffline(true);
+  await app.tap(/Checklist register/);
+  await screen.findByText("Can't reach the server");
+
+  app.device.setOffline(false);
+  await app.tap('Retry');
+
+  expect(await screen.findByText('Pre-start · XQ41TR')).toBeOnTheScreen();
+});
+
+test('changing the dates reloads the report', async () => {
+  const app = await openReports();
+  await app.tap(/Loads for invoicing/);
+  await screen.findByText('Totals per unit');
+
+  await app.tap(/^Dates/);
+  await app.tap('Last month');
+
+  expect(await screen.findByText('No loads delivered')).toBeOnTheScreen();
+});
