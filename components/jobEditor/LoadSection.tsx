@@ -5,15 +5,12 @@ import { Divider } from '@/components/ui/Divider';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Column, Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
-import { UNIT_LABELS } from '@/constants/jobLabels';
+import { UNIT_OPTIONS } from '@/constants/jobLabels';
 import { useJobSuggestions } from '@/hooks/jobs/useJobSuggestions';
 import { MAX_LOAD_LINES } from '@/server/src/domain/limits';
-import { UNITS } from '@/server/src/domain/quantities';
 import { buildEmptyLoadLine, type JobForm } from '@/services/jobs/jobForm';
 import { FormSection } from './FormSection';
 import { SuggestionField } from './SuggestionField';
-
-const UNIT_OPTIONS = UNITS.map((unit) => ({ id: unit, title: UNIT_LABELS[unit] }));
 
 function LoadLineFields({ index, products }: { index: number; products: string[] }): ReactNode {
   const { control, setFocus } = useFormContext<JobForm>();
