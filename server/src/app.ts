@@ -7,6 +7,9 @@ import { ApiError } from './http/errors.ts';
 import { createRouter, type Router } from './http/router.ts';
 import { apiRoutes } from './routes.ts';
 
+// Credentials are bearer tokens, never cookies, so any origin is safe.
+const handleCors = cors({ exposeHeaders: [API_MARKER_HEADER], maxAge: 600 });
+
 export function createApp(dependencies: Dependencies): Router {
   const app = createRouter();
   app.use((c, next) => {
@@ -14,8 +17,8 @@ export function createApp(dependencies: Dependencies): Router {
     c.header(API_MARKER_HEADER, '1');
     return next();
   });
-  // Credentials are bearer tokens, never cookies, so any origin is safe.
-  app.use(cors({ exposeHeaders: [API_MARKER_HEADER], maxAge: 600 }));
+  // Only a browser sends Origin, so a phone's requests skip this work.
+  app.use((c, next) => (c.req.header('Origin') ? handleCors(c, next) : next()));
   app.use(limitBodySize);
   app.route('/', apiRoutes);
   app.notFound((c) =>

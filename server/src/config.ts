@@ -19,6 +19,11 @@ const configSchema = z.object({
     .max(65535)
     .default(3000),
   MEDIA_DIRECTORY: z.string().default(fileURLToPath(new URL('../media', import.meta.url))),
+  TRUSTED_PROXY_COUNT: z.coerce
+    .number('Set TRUSTED_PROXY_COUNT to the number of reverse proxies in front of the server')
+    .int()
+    .min(0)
+    .default(0),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],

@@ -12,10 +12,15 @@ export function matchRecord(
   return and(eq(table.companyId, companyId), eq(table.id, id));
 }
 
-/** The columns of `table` as the API returns them: all but companyId. */
-export function getRecordColumns<Table extends CompanyRecordTable>(
+/** The columns of `table` as the API returns them: all but companyId and `internalNames`. */
+export function getRecordColumns<
+  Table extends CompanyRecordTable,
+  Internal extends keyof Table['_']['columns'] = never,
+>(
   table: Table,
-): Omit<Table['_']['columns'], 'companyId'> {
-  const { companyId, ...columns } = getTableColumns(table);
+  ...internalNames: Internal[]
+): Omit<Table['_']['columns'], 'companyId' | NoInfer<Internal>> {
+  const columns = { ...getTableColumns(table) };
+  for (const name of ['companyId', ...internalNames]) delete columns[name];
   return columns;
 }

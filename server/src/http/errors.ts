@@ -21,6 +21,7 @@ const STATUS_BY_ERROR_CODE = {
   invalid_reference: 422,
   invalid_job_state: 422,
   last_admin: 422,
+  last_prestart: 422,
   media_missing: 422,
   prestart_required: 422,
   shift_closed: 422,
@@ -37,6 +38,7 @@ export const errorBodySchema = z
   .object({
     code: z.enum(Object.keys(STATUS_BY_ERROR_CODE)).openapi('ErrorCode'),
     message: z.string(),
+    field: z.string().optional().describe('The refused field, where one is to blame'),
   })
   .openapi('ErrorBody');
 

@@ -2,8 +2,16 @@ import { createSecretKey, randomUUID } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Clock } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
+import { LRUCache } from 'lru-cache';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+const MAX_CACHED_TOKENS = 10_000;
+
+interface Claims {
+  sessionId: string;
+  /** Expiry, in seconds since the epoch. */
+  exp: number;
+}
 
 export interface AccessTokens {
   sign: (sessionId: string) => Promise<string>;
@@ -13,6 +21,8 @@ export interface AccessTokens {
 
 export function createAccessTokens(secret: string, clock: Clock): AccessTokens {
   const key = createSecretKey(secret, 'utf8');
+  // Caches only the signature check. The session and its user are still read on every request.
+  const claimsByToken = new LRUCache<string, Claims>({ max: MAX_CACHED_TOKENS });
   return {
     sign: (sessionId) =>
       new SignJWT({ sessionId })
@@ -22,9 +32,12 @@ export function createAccessTokens(secret: string, clock: Clock): AccessTokens {
         .sign(key),
 
     async verify(accessToken) {
+      const claims = claimsByToken.get(accessToken);
+      if (claims && claims.exp * 1000 > clock.now().getTime()) return claims.sessionId;
       try {
         const options = { algorithms: ['HS256'], currentDate: clock.now() };
-        const { payload } = await jwtVerify<{ sessionId: string }>(accessToken, key, options);
+        const { payload } = await jwtVerify<Claims>(accessToken, key, options);
+        claimsByToken.set(accessToken, payload);
         return payload.sessionId;
       } catch (error) {
         if (!(error instanceof errors.JOSEError)) throw error;

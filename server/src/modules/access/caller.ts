@@ -1,8 +1,9 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { companies, sessions, users } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { LicenceStatus, UserRole } from '../../domain/accounts.ts';
 import { ApiError } from '../../http/errors.ts';
+import { definePreparedQuery } from '../../db/preparedQuery.ts';
 
 export interface Caller {
   sessionId: string;
@@ -14,15 +15,15 @@ export interface Caller {
   licenceStatus: LicenceStatus;
 }
 
-/** A licence counts as suspended once its last valid day has ended in the company's time zone. */
-function selectLicenceStatus(now: Date): SQL<LicenceStatus> {
-  const today = sql`(${now.toISOString()}::timestamptz at time zone ${companies.timeZone})::date`;
-  return sql`case when ${companies.licenceExpiry} < ${today} then 'suspended' else ${companies.licenceStatus} end`;
-}
+const companyToday = sql`(${sql.placeholder('now')}::timestamptz at time zone ${companies.timeZone})::date`;
 
-/** Reads the user's current state, so archiving, sign-out and role changes apply at once. */
-export async function loadCaller({ db, clock }: Dependencies, sessionId: string): Promise<Caller> {
-  const [caller] = await db
+/** A licence counts as suspended once its last valid day has ended in the company's time zone. */
+const licenceStatus = sql<LicenceStatus>`
+  case when ${companies.licenceExpiry} < ${companyToday} then 'suspended'
+  else ${companies.licenceStatus} end`;
+
+const getCallerQuery = definePreparedQuery((db) =>
+  db
     .select({
       sessionId: sessions.id,
       userId: users.id,
@@ -30,12 +31,18 @@ export async function loadCaller({ db, clock }: Dependencies, sessionId: string)
       role: users.role,
       isAdmin: users.isAdmin,
       timeZone: companies.timeZone,
-      licenceStatus: selectLicenceStatus(clock.now()),
+      licenceStatus,
     })
     .from(sessions)
     .innerJoin(users, and(eq(users.companyId, sessions.companyId), eq(users.id, sessions.userId)))
     .innerJoin(companies, eq(companies.id, users.companyId))
-    .where(and(eq(sessions.id, sessionId), isNull(users.archivedAt)));
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isNull(users.archivedAt)))
+    .prepare('caller'),
+);
+
+/** Reads the user's current state, so archiving, sign-out and role changes apply at once. */
+export async function loadCaller({ db, clock }: Dependencies, sessionId: string): Promise<Caller> {
+  const [caller] = await getCallerQuery(db).execute({ sessionId, now: clock.now().toISOString() });
   if (!caller) throw new ApiError('invalid_token', 'The session has ended or its user is archived');
   return caller;
 }

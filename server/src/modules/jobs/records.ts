@@ -1,8 +1,10 @@
-import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/client.ts';
 import { getRecordColumns } from '../../db/companyRecords.ts';
+import { selectJsonRows } from '../../db/jsonRows.ts';
 import {
+  companies,
   corrections,
   documents,
   jobs,
@@ -11,9 +13,9 @@ import {
   unfinishedJobCondition,
   waitEvents,
 } from '../../db/schema/index.ts';
+import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import {
   matchRecentDays,
-  matchSelection,
   restrictDriver,
   type ReadScope,
   type Selection,
@@ -22,13 +24,60 @@ import type { Job } from './schemas.ts';
 
 const WORKING_SET_DAYS = 2;
 
-function groupByJobId<Row extends { jobId: string }>(
-  rows: Row[],
-): Map<string, Omit<Row, 'jobId'>[]> {
-  const groups = new Map<string, Omit<Row, 'jobId'>[]>();
-  for (const { jobId, ...row } of rows) groups.set(jobId, [...(groups.get(jobId) ?? []), row]);
-  return groups;
+function matchParentJob(table: { companyId: PgColumn; jobId: PgColumn }): SQL | undefined {
+  return and(eq(table.companyId, jobs.companyId), eq(table.jobId, jobs.id));
 }
+
+const jobFields = {
+  ...getRecordColumns(jobs),
+  steps: selectJsonRows(getRecordColumns(jobSteps, 'jobId', 'receivedOrder', 'docketNo'), {
+    from: jobSteps,
+    where: matchParentJob(jobSteps),
+    orderBy: jobSteps.receivedOrder,
+  }),
+  waitEvents: selectJsonRows(getRecordColumns(waitEvents, 'jobId', 'driverId'), {
+    from: waitEvents,
+    where: matchParentJob(waitEvents),
+    orderBy: waitEvents.enteredAt,
+  }),
+  massRecords: selectJsonRows(getRecordColumns(massRecords, 'jobId', 'receivedOrder'), {
+    from: massRecords,
+    where: matchParentJob(massRecords),
+    orderBy: massRecords.receivedOrder,
+  }),
+  corrections: selectJsonRows(getRecordColumns(corrections, 'jobId', 'receivedOrder'), {
+    from: corrections,
+    where: matchParentJob(corrections),
+    orderBy: corrections.receivedOrder,
+  }),
+  documents: selectJsonRows(getRecordColumns(documents), {
+    from: documents,
+    where: and(
+      matchParentJob({ companyId: documents.companyId, jobId: documents.ownerId }),
+      eq(documents.ownerType, 'job'),
+      isNull(documents.archivedAt),
+    ),
+    orderBy: documents.createdAt,
+  }),
+};
+
+/** The matching jobs of the company that the outer query selects. */
+function selectCompanyJobs(condition: SQL | undefined): { jobs: SQL<Job[]> } {
+  return {
+    jobs: selectJsonRows(jobFields, {
+      from: jobs,
+      where: and(eq(jobs.companyId, companies.id), condition),
+    }),
+  };
+}
+
+const getJobsByIdsQuery = definePreparedQuery((db) =>
+  db
+    .select(selectCompanyJobs(sql`${jobs.id} = any(${sql.placeholder('ids')})`))
+    .from(companies)
+    .where(eq(companies.id, sql.placeholder('companyId')))
+    .prepare('jobs_by_ids'),
+);
 
 /** Loads whole jobs, in no particular order, without checking who may see them. */
 export async function queryJobs(
@@ -37,75 +86,27 @@ export async function queryJobs(
   condition: SQL | undefined,
 ): Promise<Job[]> {
   const rows = await db
-    .select(getRecordColumns(jobs))
-    .from(jobs)
-    .where(and(eq(jobs.companyId, companyId), condition));
-  if (rows.length === 0) return [];
-
-  const jobIds = rows.map((row) => row.id);
-  const matchJobs = (table: { companyId: PgColumn; jobId: PgColumn }): SQL | undefined =>
-    and(eq(table.companyId, companyId), inArray(table.jobId, jobIds));
-  const columns = { companyId: false, receivedOrder: false } as const;
-
-  const stepsByJobId = groupByJobId(
-    await db.query.jobSteps.findMany({
-      columns: { ...columns, docketNo: false },
-      where: matchJobs(jobSteps),
-      orderBy: jobSteps.receivedOrder,
-    }),
-  );
-  const waitsByJobId = groupByJobId(
-    await db.query.waitEvents.findMany({
-      columns: { companyId: false, driverId: false },
-      where: matchJobs(waitEvents),
-      orderBy: waitEvents.enteredAt,
-    }),
-  );
-  const massRecordsByJobId = groupByJobId(
-    await db.query.massRecords.findMany({
-      columns,
-      where: matchJobs(massRecords),
-      orderBy: massRecords.receivedOrder,
-    }),
-  );
-  const correctionsByJobId = groupByJobId(
-    await db.query.corrections.findMany({
-      columns,
-      where: matchJobs(corrections),
-      orderBy: corrections.receivedOrder,
-    }),
-  );
-  const documentsByJobId = groupByJobId(
-    await db
-      .select({ ...getRecordColumns(documents), jobId: documents.ownerId })
-      .from(documents)
-      .where(
-        and(
-          matchJobs({ companyId: documents.companyId, jobId: documents.ownerId }),
-          eq(documents.ownerType, 'job'),
-          isNull(documents.archivedAt),
-        ),
-      )
-      .orderBy(documents.createdAt),
-  );
-
-  return rows.map((row) => ({
-    ...row,
-    steps: stepsByJobId.get(row.id) ?? [],
-    waitEvents: waitsByJobId.get(row.id) ?? [],
-    massRecords: massRecordsByJobId.get(row.id) ?? [],
-    corrections: correctionsByJobId.get(row.id) ?? [],
-    documents: documentsByJobId.get(row.id) ?? [],
-  }));
+    .select(selectCompanyJobs(condition))
+    .from(companies)
+    .where(eq(companies.id, companyId));
+  return rows.flatMap((row) => row.jobs);
 }
 
-export function loadJobs({ db, caller }: ReadScope, selection: Selection): Promise<Job[]> {
-  const isSelected = matchSelection(jobs, caller, selection, (now) =>
-    or(unfinishedJobCondition, matchRecentDays(jobs.updatedAt, now, WORKING_SET_DAYS)),
+export async function loadJobs({ db, caller }: ReadScope, selection: Selection): Promise<Job[]> {
+  const { companyId, userId } = caller;
+  if ('ids' in selection) {
+    const rows = await getJobsByIdsQuery(db).execute({ companyId, ids: selection.ids });
+    return rows
+      .flatMap((row) => row.jobs)
+      .filter((job) => caller.role !== 'driver' || job.driverId === userId);
+  }
+  const isCurrent = or(
+    unfinishedJobCondition,
+    matchRecentDays(jobs.updatedAt, selection.workingSetAt, WORKING_SET_DAYS),
   );
   return queryJobs(
     db,
-    caller.companyId,
-    and(isSelected, restrictDriver(caller, eq(jobs.driverId, caller.userId))),
+    companyId,
+    and(isCurrent, restrictDriver(caller, eq(jobs.driverId, userId))),
   );
 }

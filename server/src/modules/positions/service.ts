@@ -1,9 +1,21 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { positions, users } from '../../db/schema/index.ts';
 import { isFutureDated } from '../../domain/positions.ts';
 import type { RequestScope } from '../../http/router.ts';
 import type { Position, PositionInput } from './schemas.ts';
+import { definePreparedQuery } from '../../db/preparedQuery.ts';
+
+const getInsertQuery = definePreparedQuery((db) =>
+  db
+    .insert(positions)
+    .select(
+      sql`select ${sql.placeholder('companyId')}::uuid, ${sql.placeholder('driverId')}::uuid, at, lat, lng
+          from json_to_recordset(${sql.placeholder('json')}) as fix(at timestamptz, lat float8, lng float8)`,
+    )
+    .onConflictDoNothing()
+    .prepare('insert_positions'),
+);
 
 /** Positions bypass the change log, whose lock and NOTIFY would serialise the fleet's commits. */
 export async function insertPositions(
@@ -11,10 +23,8 @@ export async function insertPositions(
   inputs: PositionInput[],
 ): Promise<void> {
   const now = clock.now();
-  const rows = inputs
-    .filter((input) => !isFutureDated(input.at, now))
-    .map((input) => ({ ...input, companyId: caller.companyId, driverId: caller.userId }));
-  if (rows.length > 0) await db.insert(positions).values(rows).onConflictDoNothing();
+  const json = JSON.stringify(inputs.filter((input) => !isFutureDated(input.at, now)));
+  await getInsertQuery(db).execute({ companyId: caller.companyId, driverId: caller.userId, json });
 }
 
 export function loadLatestPositions(db: Database, companyId: string): Promise<Position[]> {

@@ -1,7 +1,7 @@
 import type { syncCounters } from '../../db/schema/index.ts';
 import type { Caller } from '../access/caller.ts';
 
-type SyncCounter = typeof syncCounters.$inferSelect;
+export type SyncCounter = typeof syncCounters.$inferSelect;
 
 /** A cursor is valid for one database epoch and one access level, since both decide the view. */
 function buildCursorPrefix(counter: SyncCounter, caller: Caller): string {
