@@ -1,6 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_NAVY = '#0D3150';
+const BACKGROUND_LOCATION_USAGE =
+  'While you are on shift, Tareline shares your location with your allocators and records waiting time, even with the screen locked.';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Tareline',
@@ -17,9 +21,31 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: BRAND_NAVY },
     // A restored backup would replay another phone's outbox and cache.
     allowBackup: false,
+    // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+  },
+  // The map view crashes without a key, so the Board checks this before it mounts one.
+  extra: {
+    hasGoogleMapsKey: {
+      android: Boolean(androidGoogleMapsApiKey),
+      ios: Boolean(iosGoogleMapsApiKey),
+    },
   },
   plugins: [
     'expo-router',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Tareline uses your location to record arrivals, waiting time and where each proof is taken.',
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USAGE,
+        locationAlwaysPermission: BACKGROUND_LOCATION_USAGE,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useAccessLevel } from '@/hooks/session/useAccessLevel';
 import { useSessionState } from '@/hooks/session/useSession';
 import { useRuntime } from '@/hooks/useRuntime';
+import { NotificationRouter } from '@/components/messages/NotificationRouter';
 
 export { ErrorBoundary } from '@/components/navigation/ErrorBoundary';
 
@@ -49,6 +50,9 @@ function RootStack(): ReactNode {
       <Stack.Protected guard={accessLevel === 'allocator' || accessLevel === 'admin'}>
         <Stack.Screen name="allocator" />
       </Stack.Protected>
+      <Stack.Protected guard={accessLevel === 'admin'}>
+        <Stack.Screen name="admin" />
+      </Stack.Protected>
       <Stack.Protected guard={accessLevel !== 'signedOut' && accessLevel !== 'suspended'}>
         <Stack.Screen name="(shared)" />
       </Stack.Protected>
@@ -60,6 +64,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <RootStack />
+      <NotificationRouter />
     </AppProviders>
   );
 }

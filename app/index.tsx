@@ -6,8 +6,8 @@ const HOME_ROUTES: Record<AccessLevel, string> = {
   signedOut: '/sign-in',
   suspended: '/suspended',
   driver: '/driver',
-  allocator: '/allocator/jobs',
-  admin: '/allocator/jobs',
+  allocator: '/allocator/board',
+  admin: '/allocator/board',
 };
 
 export default function HomeRoute(): ReactNode {

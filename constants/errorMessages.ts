@@ -23,6 +23,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invalid_reference: 'A driver, vehicle or location in it is no longer available.',
   invalid_job_state: 'The job has moved on, so that no longer applies.',
   last_admin: 'The company needs at least one admin.',
+  last_prestart: 'Drivers need a pre-start checklist. Edit or replace it instead.',
   media_missing: "A photo or file didn't arrive.",
   prestart_required: 'A passed pre-start is needed first.',
   shift_closed: 'That shift has ended. Ask your allocator.',

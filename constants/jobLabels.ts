@@ -1,7 +1,7 @@
 import type { JobStatus, JobStop } from '@/server/src/domain/jobs';
 import type { JobStepKind } from '@/server/src/domain/jobSteps';
 import type { ProofKind } from '@/server/src/domain/proofs';
-import type { Unit } from '@/server/src/domain/quantities';
+import { UNITS, type Unit } from '@/server/src/domain/quantities';
 import type { IconName } from './icons';
 import type { Tone } from './theme';
 
@@ -47,3 +47,5 @@ export const UNIT_LABELS: Record<Unit, string> = {
   pallet: 'Pallets',
   each: 'Each',
 };
+
+export const UNIT_OPTIONS = UNITS.map((unit) => ({ id: unit, title: UNIT_LABELS[unit] }));

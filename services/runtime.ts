@@ -4,6 +4,7 @@ import { createPreferencesStore, type Preferences } from '@/store/preferencesSto
 import { createHttpClient } from './api/httpClient';
 import type { AppServices } from './device/appServices';
 import { createSessionManager, type SessionManager } from './session/sessionManager';
+import { defineLocationTask } from './tracking/locationTask';
 
 /** Everything that lives as long as the process. */
 export interface Runtime {
@@ -16,6 +17,7 @@ export interface Runtime {
 
 export function createRuntime(services: AppServices): Runtime {
   const sessions = createSessionManager(services);
+  defineLocationTask(services, sessions);
   void sessions.restore();
   return {
     services,

@@ -4,15 +4,13 @@ import { Badge } from '@/components/ui/Badge';
 import { NumberField } from '@/components/ui/NumberField';
 import { SelectSheet } from '@/components/ui/SelectSheet';
 import { Text } from '@/components/ui/Text';
-import { UNIT_LABELS } from '@/constants/jobLabels';
+import { UNIT_OPTIONS } from '@/constants/jobLabels';
 import type { JobStop } from '@/server/src/domain/jobs';
-import { formatMeasurement, UNIT_SYMBOLS, UNITS } from '@/server/src/domain/quantities';
+import { formatMeasurement, UNIT_SYMBOLS } from '@/server/src/domain/quantities';
 import { calculateLineVariance, type CaptureForm } from '@/services/jobs/captureForm';
 import { findLineError } from '@/services/jobs/captureValidation';
 import { RequirementCard } from './RequirementCard';
 import { VarianceReasonField } from './VarianceReasonField';
-
-const UNIT_OPTIONS = UNITS.map((unit) => ({ id: unit, title: UNIT_LABELS[unit] }));
 
 interface QuantityCardProps {
   control: Control<CaptureForm>;

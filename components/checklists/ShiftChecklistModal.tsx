@@ -49,7 +49,11 @@ export function ShiftChecklistModal({
       {failedSubmission ? (
         <ChecklistOutcomeScreen
           submission={failedSubmission}
-          message="Make it safe, then run the checklist again."
+          message={
+            template.type === 'fatigue'
+              ? 'Talk to your allocator before you drive.'
+              : 'Make it safe, then run the checklist again.'
+          }
           footer={
             <>
               <Button

@@ -14,6 +14,7 @@ import { formatJobNumber, formatLoad, formatLocationName } from '@/utils/jobForm
 import { returnToRun } from '@/utils/navigation';
 import { formatNumber } from '@/utils/textFormat';
 import type { DriverJobProps } from './DriverJobGate';
+import { SameAgainButton } from '@/components/jobEditor/SameAgainButton';
 
 export function JobCompletedScreen({ job, shift }: DriverJobProps): ReactNode {
   const { destination } = useJobRoute(job);
@@ -21,7 +22,14 @@ export function JobCompletedScreen({ job, shift }: DriverJobProps): ReactNode {
   const docketNo = getDocketNo(job);
 
   return (
-    <Screen footer={<Button label="Back to your run" onPress={returnToRun} />}>
+    <Screen
+      footer={
+        <>
+          <SameAgainButton job={job} shift={shift} />
+          <Button label="Back to your run" onPress={returnToRun} />
+        </>
+      }
+    >
       <SyncBanner />
       <EmptyState
         animated

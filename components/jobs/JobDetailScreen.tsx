@@ -13,18 +13,43 @@ import { JobRemovedBanner } from './JobRemovedBanner';
 import { LoadCard } from './LoadCard';
 import { RouteStops } from './RouteStops';
 import { StepButton } from './StepButton';
+import { NavigateButton, NavigateToStopButton } from '@/components/tracking/NavigateButtons';
+import { WaitBanner } from '@/components/waits/WaitBanner';
+import { JobDocuments } from '@/components/documents/JobDocuments';
+import { router } from 'expo-router';
+import { LinkCard } from '@/components/ui/LinkCard';
+import { Row } from '@/components/ui/Layout';
+import { FatigueBanner } from '@/components/fatigue/FatigueBanner';
+import { JobMassCard } from '@/components/mass/JobMassCard';
+import { CorrectionButton } from '@/components/corrections/CorrectionButton';
+import { Button } from '@/components/ui/Button';
 
 export function JobDetailScreen({ job, shift }: DriverJobProps): ReactNode {
   const changes = useSeenJobChanges(job);
   const isWorkable = isJobUnfinished(job) && job.driverId === shift.driverId;
 
+  const stepActions = (
+    <Row>
+      <NavigateButton job={job} flex={2} />
+      <StepButton flex={3} job={job} shift={shift} />
+    </Row>
+  );
+  const receiptButton = job.status === 'completed' && (
+    <Button
+      icon="receipt-outline"
+      label="View receipt"
+      onPress={() => router.push(`/driver/history/${job.id}`)}
+    />
+  );
+
   return (
     <Screen
       header={<StackHeader title={formatJobNumber(job)} subtitle={job.customer} />}
-      footer={isWorkable && <StepButton job={job} shift={shift} />}
+      footer={isWorkable ? stepActions : receiptButton}
     >
       <JobProgress status={job.status} />
       <SyncBanner />
+      <FatigueBanner />
       <JobRemovedBanner job={job} />
       {isWorkable && changes.length > 0 && (
         <Banner
@@ -34,10 +59,23 @@ export function JobDetailScreen({ job, shift }: DriverJobProps): ReactNode {
           message={changes.join('\n')}
         />
       )}
+      <WaitBanner job={job} />
       <Card>
-        <RouteStops job={job} />
+        <RouteStops
+          job={job}
+          renderTrailing={(stop) => <NavigateToStopButton job={job} stop={stop} />}
+        />
       </Card>
       <LoadCard job={job} />
+      <CorrectionButton job={job} />
+      <JobMassCard job={job} shift={shift} />
+      <JobDocuments job={job} />
+      <LinkCard
+        icon="megaphone-outline"
+        tone="warning"
+        title="Report a problem"
+        onPress={() => router.push(`/driver/problem?jobId=${job.id}`)}
+      />
     </Screen>
   );
 }

@@ -8,8 +8,8 @@ import { MediaImage } from './MediaImage';
 import { PhotoViewer } from './PhotoViewer';
 
 interface PhotoGridProps {
-  /** Names each photo, followed by its number. */
-  label: string;
+  /** Names each photo: a prefix for its number, or a function of its URL. */
+  label: string | ((url: string) => string);
   urls: string[];
   onRemove?: (url: string) => void;
   /** Follows the last thumbnail. */
@@ -20,7 +20,8 @@ interface PhotoGridProps {
 export function PhotoGrid({ label, urls, onRemove, children }: PhotoGridProps): ReactNode {
   const styles = useStyles();
   const [openUrl, setOpenUrl] = useState<string | null>(null);
-  const getTitle = (url: string): string => `${label} ${urls.indexOf(url) + 1}`;
+  const getTitle = (url: string): string =>
+    typeof label === 'string' ? `${label} ${urls.indexOf(url) + 1}` : label(url);
 
   return (
     <Row wrap gap="sm">

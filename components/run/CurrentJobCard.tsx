@@ -15,6 +15,7 @@ import { useActiveShift } from '@/hooks/shifts/useActiveShift';
 import type { Job } from '@/services/api/generated/api.schemas';
 import { formatJobNumber, formatLoad } from '@/utils/jobFormat';
 import { ChangedBadge } from './ChangedBadge';
+import { NavigateButton } from '@/components/tracking/NavigateButtons';
 
 export function CurrentJobCard({ job, position }: { job: Job; position: number }): ReactNode {
   const shift = useActiveShift();
@@ -47,7 +48,10 @@ export function CurrentJobCard({ job, position }: { job: Job; position: number }
         </Column>
       </Touchable>
       {shift ? (
-        <StepButton variant="accent" job={job} shift={shift} />
+        <Row>
+          <NavigateButton job={job} flex={1} />
+          <StepButton flex={1} variant="accent" job={job} shift={shift} />
+        </Row>
       ) : (
         <Button
           variant="accent"

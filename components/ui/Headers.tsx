@@ -6,6 +6,8 @@ import { goBack } from '@/utils/navigation';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { Icon } from './Icon';
 
 interface HeaderProps {
   title: string;
@@ -13,18 +15,33 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-export function TabHeader({ title, subtitle, trailing }: HeaderProps): ReactNode {
+interface TabHeaderProps extends HeaderProps {
+  /** Makes the titles a button that opens what the subtitle describes. */
+  link?: { label: string; onPress: () => void };
+}
+
+export function TabHeader({ title, subtitle, trailing, link }: TabHeaderProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row style={styles.tabHeader}>
-      <Column grow gap="none">
+    <Row gap="sm" style={styles.tabHeader}>
+      <Column grow gap="none" justify="center" style={styles.titles}>
         <Text role="heading" variant="title">
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
+          <Row gap="xxs">
+            <Text variant="caption" color="muted" style={styles.subtitle}>
+              {subtitle}
+            </Text>
+            {link && <Icon name="chevron-forward" size="sm" color="muted" />}
+          </Row>
+        )}
+        {link && (
+          <Touchable
+            aria-label={link.label}
+            onPress={link.onPress}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </Column>
       {trailing}
@@ -75,6 +92,8 @@ const useStyles = createStylesHook((colors) =>
       borderBottomWidth: borderWidths.regular,
       borderColor: colors.border,
     },
+    titles: { minHeight: sizes.touchTarget },
+    subtitle: { flexShrink: 1 },
     trailing: { minWidth: sizes.touchTarget },
   }),
 );

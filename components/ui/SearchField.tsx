@@ -9,11 +9,17 @@ import { Row } from './Layout';
 
 interface SearchFieldProps {
   placeholder: string;
+  autoFocus?: boolean;
   value: string;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ placeholder, value, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({
+  placeholder,
+  autoFocus,
+  value,
+  onChange,
+}: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -27,6 +33,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
         value={value}
         onChangeText={onChange}
         maxLength={MAX_NAME_LENGTH}
+        autoFocus={autoFocus}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}

@@ -3,7 +3,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { useColors } from '@/hooks/useTheme';
 
 type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, 'children'> & {
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** The base of every control: a button role and a visible pressed state. */

@@ -10,7 +10,7 @@ export const browserDocumentPicker: DocumentPicker = {
       name: file.name,
       mime: file.type,
       sizeBytes: file.size,
-      readText: () => file.text(),
+      readBytes: () => file.arrayBuffer(),
     };
   },
 };

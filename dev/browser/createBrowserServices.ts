@@ -13,6 +13,12 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
 import { createFakeCamera } from './fakeCamera';
 import { createIndexedDbFileStore } from './indexedDbFileStore';
+import { browserFileExporter } from './browserFileExporter';
+import { clipboardTextSharing } from './clipboardTextSharing';
+import { browserPdfViewer } from './browserPdfViewer';
+import { browserMaps } from './browserMaps';
+import { createSyncPushGateway } from '@/services/push/syncPushGateway';
+import { createFakeLocation } from '../fakeLocation';
 
 /** The real adapters where a browser has the capability, and stand-ins where it does not. */
 export function createBrowserServices(apiUrl: string): AppServices {
@@ -33,6 +39,13 @@ export function createBrowserServices(apiUrl: string): AppServices {
     haptics: expoHaptics,
     speech: expoSpeech,
     notifications: createFakeNotifications(),
+    fileExporter: browserFileExporter,
+    textSharing: clipboardTextSharing,
+    pdfViewer: browserPdfViewer,
+    maps: browserMaps,
+    createPushGateway: createSyncPushGateway,
+    location: createFakeLocation(),
+    links: { openUrl: async (url) => void window.open(url) },
     SignaturePad: BrowserSignaturePad,
     DateTimePicker: BrowserDateTimePicker,
   };

@@ -5,6 +5,7 @@ export interface DevState {
   isOffline: boolean;
   clockOffsetMs: number;
   isCameraDenied: boolean;
+  spokenTexts: string[];
 }
 
 export type DevStore = StoreApi<DevState>;
@@ -14,6 +15,7 @@ export function createDevStore(): DevStore {
     isOffline: false,
     clockOffsetMs: 0,
     isCameraDenied: false,
+    spokenTexts: [],
   }));
 }
 

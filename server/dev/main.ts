@@ -5,6 +5,7 @@ import { startServer } from '../src/server.ts';
 import { prepareDatabase } from './databases.ts';
 import { seedDemoCompany } from './demo/seed.ts';
 import { buildDemoEmail, DEMO_LOGINS, DEMO_PASSWORD } from './logins.ts';
+import { startDemoPositionUpdates } from './demo/positions.ts';
 
 const DEV_DEFAULTS = {
   TOKEN_SECRET: 'development-only-token-secret-0123456789',
@@ -17,6 +18,7 @@ await runEntryPoint(async () => {
   const dependencies = createDependencies(config);
   await seedDemoCompany(dependencies);
   const server = await startServer(dependencies);
+  startDemoPositionUpdates(dependencies);
 
   console.log(`\nTareline server: http://localhost:${server.port}`);
   console.log(`Test logins, with password ${DEMO_PASSWORD}:`);

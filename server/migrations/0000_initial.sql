@@ -16,6 +16,20 @@ CREATE TABLE "alerts" (
 	CONSTRAINT "alerts_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "account_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"used_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -88,6 +102,8 @@ CREATE TABLE "fatigue_events" (
 	"shift_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"at" timestamp with time zone NOT NULL,
+	"correction_reason" text,
+	"corrected_at" timestamp with time zone,
 	CONSTRAINT "fatigue_events_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -186,6 +202,7 @@ CREATE TABLE "messages" (
 	"sender_id" uuid NOT NULL,
 	"body" text NOT NULL,
 	"sent_at" timestamp with time zone NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
 	"read_at" timestamp with time zone,
 	CONSTRAINT "messages_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
@@ -313,6 +330,7 @@ CREATE TABLE "wait_events" (
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_company_id_vehicle_id_vehicles_company_id_id_fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_company_id_job_id_jobs_company_id_id_fk" FOREIGN KEY ("company_id","job_id") REFERENCES "public"."jobs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "account_links" ADD CONSTRAINT "account_links_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_results" ADD CONSTRAINT "checklist_results_company_id_template_id_checklist_templates_company_id_id_fk" FOREIGN KEY ("company_id","template_id") REFERENCES "public"."checklist_templates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_results" ADD CONSTRAINT "checklist_results_company_id_driver_id_users_company_id_id_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -342,25 +360,34 @@ ALTER TABLE "wait_events" ADD CONSTRAINT "wait_events_company_id_location_id_loc
 CREATE INDEX "alerts_company_id_resolved_at_index" ON "alerts" USING btree ("company_id","resolved_at");--> statement-breakpoint
 CREATE INDEX "alerts_company_id_job_id_index" ON "alerts" USING btree ("company_id","job_id");--> statement-breakpoint
 CREATE INDEX "alerts_company_id_checklist_result_id_index" ON "alerts" USING btree ("company_id","checklist_result_id");--> statement-breakpoint
+CREATE INDEX "account_links_company_id_user_id_index" ON "account_links" USING btree ("company_id","user_id");--> statement-breakpoint
 CREATE INDEX "sessions_company_id_user_id_index" ON "sessions" USING btree ("company_id","user_id");--> statement-breakpoint
 CREATE INDEX "checklist_results_company_id_completed_at_index" ON "checklist_results" USING btree ("company_id","completed_at");--> statement-breakpoint
 CREATE INDEX "checklist_results_company_id_job_id_index" ON "checklist_results" USING btree ("company_id","job_id");--> statement-breakpoint
 CREATE INDEX "corrections_company_id_job_id_index" ON "corrections" USING btree ("company_id","job_id");--> statement-breakpoint
+CREATE INDEX "corrections_company_id_docket_no_index" ON "corrections" USING btree ("company_id","docket_no");--> statement-breakpoint
+CREATE INDEX "corrections_docket_serial_index" ON "corrections" USING btree ("company_id",ltrim("docket_no", 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'));--> statement-breakpoint
 CREATE INDEX "documents_company_id_owner_type_owner_id_index" ON "documents" USING btree ("company_id","owner_type","owner_id");--> statement-breakpoint
+CREATE INDEX "documents_company_id_file_url_index" ON "documents" USING btree ("company_id","file_url");--> statement-breakpoint
 CREATE INDEX "fatigue_events_company_id_driver_id_at_index" ON "fatigue_events" USING btree ("company_id","driver_id","at");--> statement-breakpoint
 CREATE INDEX "fatigue_events_company_id_at_index" ON "fatigue_events" USING btree ("company_id","at");--> statement-breakpoint
 CREATE INDEX "job_steps_company_id_job_id_index" ON "job_steps" USING btree ("company_id","job_id");--> statement-breakpoint
 CREATE INDEX "job_steps_company_id_shift_id_index" ON "job_steps" USING btree ("company_id","shift_id");--> statement-breakpoint
 CREATE INDEX "job_steps_company_id_docket_no_index" ON "job_steps" USING btree ("company_id","docket_no") WHERE docket_no is not null;--> statement-breakpoint
+CREATE INDEX "job_steps_docket_serial_index" ON "job_steps" USING btree ("company_id",ltrim("docket_no", 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'));--> statement-breakpoint
+CREATE INDEX "job_steps_company_id_vehicle_id_job_id_index" ON "job_steps" USING btree ("company_id","vehicle_id","job_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_company_id_job_number_index" ON "jobs" USING btree ("company_id","job_number");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_service_date_job_number_index" ON "jobs" USING btree ("company_id","service_date","job_number");--> statement-breakpoint
+CREATE INDEX "jobs_company_id_customer_service_date_job_number_index" ON "jobs" USING btree ("company_id","customer","service_date","job_number");--> statement-breakpoint
+CREATE INDEX "jobs_company_id_driver_id_service_date_job_number_index" ON "jobs" USING btree ("company_id","driver_id","service_date","job_number");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_updated_at_index" ON "jobs" USING btree ("company_id","updated_at");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_completed_at_index" ON "jobs" USING btree ("company_id","completed_at");--> statement-breakpoint
 CREATE INDEX "jobs_unfinished_index" ON "jobs" USING btree ("company_id","driver_id") WHERE status not in ('completed', 'cancelled') and withdrawn_at is null;--> statement-breakpoint
 CREATE INDEX "mass_records_company_id_job_id_index" ON "mass_records" USING btree ("company_id","job_id");--> statement-breakpoint
 CREATE INDEX "mass_records_company_id_recorded_at_index" ON "mass_records" USING btree ("company_id","recorded_at");--> statement-breakpoint
-CREATE INDEX "messages_company_id_thread_driver_id_sent_at_index" ON "messages" USING btree ("company_id","thread_driver_id","sent_at");--> statement-breakpoint
-CREATE INDEX "messages_company_id_sent_at_index" ON "messages" USING btree ("company_id","sent_at");--> statement-breakpoint
+CREATE INDEX "messages_company_id_thread_driver_id_received_at_index" ON "messages" USING btree ("company_id","thread_driver_id","received_at");--> statement-breakpoint
+CREATE INDEX "messages_company_id_received_at_index" ON "messages" USING btree ("company_id","received_at");--> statement-breakpoint
+CREATE INDEX "messages_company_id_read_at_index" ON "messages" USING btree ("company_id","read_at");--> statement-breakpoint
 CREATE INDEX "shifts_company_id_driver_id_start_at_index" ON "shifts" USING btree ("company_id","driver_id","start_at");--> statement-breakpoint
 CREATE INDEX "shifts_company_id_end_at_index" ON "shifts" USING btree ("company_id","end_at");--> statement-breakpoint
 CREATE INDEX "changes_company_id_driver_id_sequence_number_index" ON "changes" USING btree ("company_id","driver_id","sequence_number");--> statement-breakpoint

@@ -13,6 +13,14 @@ import type { Lifecycle } from './lifecycle';
 import type { Network } from './network';
 import type { SecureStore } from './secureStore';
 import type { SignaturePadProps } from './SignaturePad';
+import type { FileExporter } from './fileExporter';
+import type { TextSharing } from './textSharing';
+import type { PdfViewer } from './pdfViewer';
+import type { Maps } from './MapView';
+import type { PushGateway } from '@/services/push/pushGateway';
+import type { Session } from '@/services/session/session';
+import type { LocationProvider } from './location';
+import type { Links } from './links';
 
 export interface SignInExtensionProps {
   onSignIn: (credentials: Credentials) => void;
@@ -35,6 +43,13 @@ export interface AppServices {
   haptics: Haptics;
   speech: Speech;
   notifications: Notifications;
+  fileExporter: FileExporter;
+  textSharing: TextSharing;
+  pdfViewer: PdfViewer;
+  maps: Maps;
+  createPushGateway: (session: Session) => PushGateway;
+  location: LocationProvider;
+  links: Links;
   SignaturePad: ComponentType<SignaturePadProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SignInExtension?: ComponentType<SignInExtensionProps>;

@@ -13,6 +13,13 @@ import { deviceLifecycle } from './lifecycle';
 import { deviceNetwork } from './network';
 import { expoSecureStore } from './secureStore';
 import { SignaturePad } from './SignaturePad';
+import { expoFileExporter } from './fileExporter';
+import { deviceTextSharing } from './textSharing';
+import { devicePdfViewer } from './pdfViewer';
+import { googleMaps } from './MapView';
+import { createSyncPushGateway } from '@/services/push/syncPushGateway';
+import { expoLocation } from './location';
+import { expoLinks } from './links';
 
 export function createDeviceServices(apiUrl: string): AppServices {
   return {
@@ -29,6 +36,13 @@ export function createDeviceServices(apiUrl: string): AppServices {
     haptics: expoHaptics,
     speech: expoSpeech,
     notifications: createExpoNotifications(),
+    fileExporter: expoFileExporter,
+    textSharing: deviceTextSharing,
+    pdfViewer: devicePdfViewer,
+    maps: googleMaps,
+    createPushGateway: createSyncPushGateway,
+    location: expoLocation,
+    links: expoLinks,
     SignaturePad,
     DateTimePicker,
   };

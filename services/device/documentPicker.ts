@@ -7,7 +7,7 @@ export interface PickedFile {
   name: string;
   mime: string;
   sizeBytes: number;
-  readText: () => Promise<string>;
+  readBytes: () => Promise<ArrayBuffer>;
 }
 
 export interface DocumentPicker {
@@ -25,7 +25,7 @@ export const expoDocumentPicker: DocumentPicker = {
       name: asset.name,
       mime: asset.mimeType ?? file.type,
       sizeBytes: file.size,
-      readText: () => file.text(),
+      readBytes: () => file.arrayBuffer(),
     };
   },
 };

@@ -14,6 +14,8 @@ import { createAccountStore, type AccountStore } from '@/store/accountStore';
 import { createPositionsStore, type PositionsStore } from '@/store/positionsStore';
 import { createSyncStatusStore, type SyncStatusStore } from '@/store/syncStatusStore';
 import { saveTokens, type SignIn } from './storedSignIn';
+import { createOpenThreadStore, type OpenThreadStore } from '@/store/openThreadStore';
+import { startTracker, type Tracker } from '@/services/tracking/tracker';
 
 /** Everything that belongs to one signed-in user. */
 export interface Session {
@@ -28,6 +30,8 @@ export interface Session {
   accountStore: AccountStore;
   syncStatusStore: SyncStatusStore;
   positionsStore: PositionsStore;
+  openThreadStore: OpenThreadStore;
+  tracker: Tracker;
   recordCache: RecordCache;
   recordsStore: LocalRecordsStore;
   outbox: Outbox;
@@ -91,11 +95,13 @@ export async function openSession({
     syncStatusStore: createSyncStatusStore(),
     positionsStore: createPositionsStore(),
   };
-  return {
+  const session = {
     ...parts,
     isRestored,
     queryClient,
+    openThreadStore: createOpenThreadStore(),
     recordsStore: createLocalRecordsStore(parts),
     syncNow: startSyncEngine({ ...parts, getAccessToken }),
   };
+  return { ...session, tracker: await startTracker(session) };
 }

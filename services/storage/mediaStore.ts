@@ -18,6 +18,8 @@ export interface MediaStore {
   upload: (media: QueuedMedia) => Promise<void>;
   /** Moves an acknowledged file from the queue to the cache. */
   release: (url: string) => Promise<void>;
+  /** Returns null when the file is not on the phone. */
+  findLocalUri: (url: string) => Promise<string | null>;
   /** Returns a local URI, downloading the file first if need be. */
   getLocalUri: (url: string) => Promise<string>;
   deleteQueuedFiles: (shouldDelete: (url: string) => boolean) => Promise<void>;
@@ -32,7 +34,13 @@ export function createMediaStore(
   const directory = `${userId}/media`;
   const getPath = (url: string): string => `${directory}/${getMediaId(url)}`;
 
+  async function findLocalUri(url: string): Promise<string | null> {
+    return (await documentFiles.getUri(getPath(url))) ?? (await cacheFiles.getUri(getPath(url)));
+  }
+
   return {
+    findLocalUri,
+
     async queueFile(sourceUri) {
       const url = buildMediaUrl(generateId());
       await documentFiles.copyFromUri(sourceUri, getPath(url));
@@ -65,7 +73,7 @@ export function createMediaStore(
 
     async getLocalUri(url) {
       const path = getPath(url);
-      const storedUri = (await documentFiles.getUri(path)) ?? (await cacheFiles.getUri(path));
+      const storedUri = await findLocalUri(url);
       if (storedUri) return storedUri;
 
       const { data } = await api.get<ArrayBuffer>(url, {

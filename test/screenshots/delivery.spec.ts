@@ -50,6 +50,8 @@ test('a delivery', async ({ openPhone, getDemoUser }) => {
     'Yes',
     'Confirm load',
     'Depart',
+    'Weighbridge gives gross only',
+    'Save and depart',
     'Arrive',
     'Unload',
   ])

@@ -8,6 +8,11 @@ import { createFakeFileStore } from './fakes/fileStore';
 import { createFakeKeyValueStore } from './fakes/keyValueStore';
 import { createFakeLifecycle } from './fakes/lifecycle';
 import { createTestNetwork } from './fakes/network';
+import { createFakeFileExporter } from './fakes/fileExporter';
+import { createFakePdfViewer } from './fakes/pdfViewer';
+import { createFakeMaps } from './fakes/maps';
+import { createSyncPushGateway } from '@/services/push/syncPushGateway';
+import { createFakeLocation } from '@/dev/fakeLocation';
 
 /** A phone: its storage and files outlive the runtimes that are started on it. */
 export function createTestDevice(serviceOverrides = {}) {
@@ -34,6 +39,13 @@ export function createTestDevice(serviceOverrides = {}) {
       documentPicker: { pickFile: jest.fn(async () => null) },
       speech: { speak: jest.fn(), stop: jest.fn() },
       notifications: createFakeNotifications(),
+      fileExporter: createFakeFileExporter(disk),
+      textSharing: { shareText: jest.fn(async () => undefined) },
+      pdfViewer: createFakePdfViewer(),
+      maps: createFakeMaps(),
+      createPushGateway: createSyncPushGateway,
+      location: createFakeLocation(),
+      links: { openUrl: jest.fn(async () => undefined) },
       SignaturePad: FakeSignaturePad,
       DateTimePicker: FakeDateTimePicker,
       ...serviceOverrides,

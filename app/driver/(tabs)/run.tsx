@@ -12,6 +12,12 @@ import { useActiveShift } from '@/hooks/shifts/useActiveShift';
 import { useRecord } from '@/hooks/sync/useRecords';
 import { sumDeliveredTonnes } from '@/server/src/domain/captures';
 import { formatCount, formatNumber, joinDetails } from '@/utils/textFormat';
+import { LocationNotice } from '@/components/tracking/LocationNotice';
+import { CurrentWaitBanner } from '@/components/waits/WaitBanner';
+import { AddLoadButtons } from '@/components/jobEditor/AddLoadButtons';
+import { FatigueBanner } from '@/components/fatigue/FatigueBanner';
+import { RestBadge } from '@/components/fatigue/RestBadge';
+import { Row } from '@/components/ui/Layout';
 
 export default function RunRoute(): ReactNode {
   const run = useDriverRun(useSession().userId);
@@ -27,19 +33,23 @@ export default function RunRoute(): ReactNode {
   );
 
   return (
-    <Screen header={<TabHeader title="Your run" subtitle={subtitle} />}>
+    <Screen
+      header={
+        <TabHeader
+          title="Your run"
+          subtitle={subtitle}
+          link={shift && { label: 'My vehicle', onPress: () => router.push('/driver/vehicle') }}
+          trailing={<RestBadge />}
+        />
+      }
+    >
       <FirstSyncState>
         <SyncBanner />
+        <FatigueBanner />
+        <LocationNotice />
+        <CurrentWaitBanner />
         <RunJobs run={run} />
-        {shift && (
-          <Button
-            size="compact"
-            variant="outline"
-            icon="log-out-outline"
-            label="End shift"
-            onPress={() => router.push('/driver/shift/end')}
-          />
-        )}
+
         {!shift && !run.currentJob && (
           <Button
             icon="clipboard-outline"
@@ -47,6 +57,27 @@ export default function RunRoute(): ReactNode {
             onPress={() => router.push('/driver/shift/vehicle')}
           />
         )}
+        <AddLoadButtons />
+        <Row>
+          <Button
+            flex={1}
+            size="compact"
+            variant="text"
+            icon="megaphone-outline"
+            label="Report a problem"
+            onPress={() => router.push('/driver/problem')}
+          />
+          {shift && (
+            <Button
+              flex={1}
+              size="compact"
+              variant="text"
+              icon="log-out-outline"
+              label="End shift"
+              onPress={() => router.push('/driver/shift/end')}
+            />
+          )}
+        </Row>
       </FirstSyncState>
     </Screen>
   );

@@ -47,10 +47,13 @@ export class DemoActor {
     await runMutation(this.scope, randomUUID(), write);
   }
 
-  async uploadImage(svg: string, format: 'jpeg' | 'png'): Promise<string> {
-    const content = await sharp(Buffer.from(svg)).toFormat(format).toBuffer();
-    const file = new File([new Uint8Array(content)], 'image');
-    const { url } = await storeMedia(this.scope, { id: randomUUID(), purpose: 'photo', file });
+  async uploadFile(content: Buffer, purpose: 'photo' | 'document'): Promise<string> {
+    const file = new File([new Uint8Array(content)], purpose);
+    const { url } = await storeMedia(this.scope, { id: randomUUID(), purpose, file });
     return url;
+  }
+
+  async uploadImage(svg: string, format: 'jpeg' | 'png'): Promise<string> {
+    return this.uploadFile(await sharp(Buffer.from(svg)).toFormat(format).toBuffer(), 'photo');
   }
 }

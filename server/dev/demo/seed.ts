@@ -5,6 +5,12 @@ import * as schema from '../../src/db/schema/index.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { DEMO_COMPANY_ID, insertDemoCompany } from './company.ts';
 import { seedRuns } from './runs.ts';
+import { seedBoard } from './board.ts';
+import { seedDocuments } from './documents.ts';
+import { seedMessages } from './messages.ts';
+import { seedProblem } from './problems.ts';
+import { seedUsers } from './users.ts';
+import { seedCorrections } from './corrections.ts';
 
 async function wasDemoUsedToday({ db, clock }: Dependencies): Promise<boolean> {
   const { jobs } = schema;
@@ -36,4 +42,10 @@ export async function seedDemoCompany(dependencies: Dependencies): Promise<void>
   await dependencies.mediaDisk.deleteAll(DEMO_COMPANY_ID);
   const company = await insertDemoCompany(dependencies);
   await seedRuns(company);
+  await seedBoard(company);
+  await seedDocuments(company);
+  await seedMessages(company);
+  await seedProblem(company);
+  await seedUsers(company);
+  await seedCorrections(company);
 }

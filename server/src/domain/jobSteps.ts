@@ -49,7 +49,10 @@ interface JobProgress {
 }
 
 /** When two drivers recorded the same step, the first one received counts. */
-export function findStep<Step extends JobStep>(steps: Step[], kind: JobStepKind): Step | undefined {
+export function findStep<Step extends Pick<JobStep, 'kind'>>(
+  steps: Step[],
+  kind: JobStepKind,
+): Step | undefined {
   return steps.find((step) => step.kind === kind);
 }
 

@@ -6,6 +6,7 @@ export const MAX_JSON_BODY_BYTES = BYTES_PER_MB;
 export const MAX_PHOTO_BYTES = 10 * BYTES_PER_MB;
 export const MAX_DOCUMENT_BYTES = 25 * BYTES_PER_MB;
 export const MAX_CLIENT_FRAME_BYTES = 4 * 1024;
+export const MAX_IMPORT_BYTES = 5 * BYTES_PER_MB;
 export const MAX_IMPORT_ROWS = 5000;
 export const MAX_LOAD_LINES = 50;
 export const MAX_CHECKLIST_ITEMS = 100;

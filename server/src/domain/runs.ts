@@ -12,7 +12,8 @@ interface RunJob {
 }
 
 interface RunScope {
-  driverId: string;
+  /** Null selects the unassigned jobs. */
+  driverId: string | null;
   /** Today's date in the company's time zone. */
   today: string;
   openShiftId: string | null;

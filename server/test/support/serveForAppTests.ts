@@ -43,7 +43,12 @@ await runEntryPoint(async () => {
     });
 
   const fixtureServer = serve(
-    { fetch: fixtures.fetch, port: 0, hostname: '127.0.0.1' },
+    {
+      fetch: fixtures.fetch,
+      port: 0,
+      hostname: '127.0.0.1',
+      serverOptions: { keepAliveTimeout: 0 },
+    },
     ({ port }) => {
       process.send({
         apiUrl: server.url,

@@ -12,7 +12,9 @@ import type { Mutation } from '../sync/mutation.ts';
 import { saveWaitEvent } from '../waits/service.ts';
 import type { JobStep, JobStepInput } from './schemas.ts';
 import { raiseStepAlerts } from './stepAlerts.ts';
-import { assertStepInOrder, findMissingStepCaptures } from './validation.ts';
+import { assertStepInOrder, findMissingStepCaptures, lacksNewMassRecord } from './validation.ts';
+import { reportFatigueBreach } from '../fatigue/breaches.ts';
+import { reportMassBreach } from '../mass/breaches.ts';
 
 async function insertStep(mutation: Mutation, job: Job, step: JobStep): Promise<void> {
   const { db, companyId, now } = mutation;
@@ -69,6 +71,11 @@ export async function recordJobStep(
 
   const missesNewRequirement =
     input.jobVersion < job.version &&
-    (await findMissingStepCaptures(mutation, job, job, input)).length > 0;
+    (lacksNewMassRecord(job, seenPlan, step) ||
+      (await findMissingStepCaptures(mutation, job, job, input)).length > 0);
   await raiseStepAlerts(mutation, { job, step, missesNewRequirement });
+  if (step.kind === 'depart') {
+    await reportMassBreach(mutation, { ...job, requires: seenPlan.requires }, step);
+    await reportFatigueBreach(mutation, jobId, step);
+  }
 }

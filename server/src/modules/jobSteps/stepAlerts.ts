@@ -1,5 +1,5 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
-import { alerts, jobSteps } from '../../db/schema/index.ts';
+import { and, eq, isNull } from 'drizzle-orm';
+import { alerts } from '../../db/schema/index.ts';
 import { summariseLoadLines } from '../../domain/captures.ts';
 import { findStep, type StepQuantity } from '../../domain/jobSteps.ts';
 import {
@@ -12,6 +12,7 @@ import { raiseAlert, type NewAlert } from '../alerts/service.ts';
 import type { Job } from '../jobs/schemas.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import type { JobStep } from './schemas.ts';
+import { findDuplicateDocketAlert } from '../corrections/dockets.ts';
 
 interface ReceivedStep {
   /** The job before the step was applied. */
@@ -33,29 +34,6 @@ function findQuantityAlert({ job, step }: ReceivedStep, captured: StepQuantity):
   if (!variance?.needsReason) return null;
   const detail = `${captured.product} ${formatVariance(variance)}: ${captured.varianceReason ?? 'no reason given'}`;
   return { kind: 'quantity_variance', priority: 'normal', detail };
-}
-
-async function findDuplicateDocketAlert(
-  { db, companyId }: Mutation,
-  { job, step }: ReceivedStep,
-): Promise<NewAlert | null> {
-  const docketNo = step.proofs.find((proof) => proof.kind === 'docket')?.docketNo;
-  if (!docketNo || !step.locationId) return null;
-  const useCount = await db.$count(
-    jobSteps,
-    and(
-      eq(jobSteps.companyId, companyId),
-      eq(jobSteps.docketNo, docketNo),
-      eq(jobSteps.locationId, step.locationId),
-      ne(jobSteps.jobId, job.id),
-    ),
-  );
-  if (useCount === 0) return null;
-  return {
-    kind: 'duplicate_docket',
-    priority: 'normal',
-    detail: `Docket ${docketNo} was already used at this location`,
-  };
 }
 
 function describeConflict({ job, step, missesNewRequirement }: ReceivedStep): string | null {
@@ -90,9 +68,13 @@ async function findConflictAlert(
 
 export async function raiseStepAlerts(mutation: Mutation, received: ReceivedStep): Promise<void> {
   const { job, step } = received;
+  const { locationId } = step;
+  const docketNo = step.proofs.find((proof) => proof.kind === 'docket')?.docketNo;
   const stepAlerts = [
     ...step.quantities.map((captured) => findQuantityAlert(received, captured)),
-    await findDuplicateDocketAlert(mutation, received),
+    docketNo && locationId
+      ? await findDuplicateDocketAlert(mutation, { jobId: job.id, docketNo, locationId })
+      : null,
     await findConflictAlert(mutation, received),
   ];
   for (const alert of stepAlerts) {

@@ -11,7 +11,8 @@ import { ApiError } from '../../http/errors.ts';
 import type { Job } from '../jobs/schemas.ts';
 import { loadChecklistTemplates } from '../referenceData/records.ts';
 import type { ReadScope } from '../sync/selection.ts';
-import type { JobStepInput } from './schemas.ts';
+import type { JobStep, JobStepInput } from './schemas.ts';
+import { findLatestMassRecord } from '../../domain/mass.ts';
 
 /** Refuses a step that skips a status, or that repeats the driver's own on the current version. */
 export function assertStepInOrder(job: Job, input: JobStepInput, driverId: string): void {
@@ -57,4 +58,14 @@ export async function findMissingStepCaptures(
   // An offline phone knows only its own corrections, so either view of the load is accepted.
   const ownCorrections = job.corrections.filter(({ authorId }) => authorId === scope.caller.userId);
   return findMissing(ownCorrections).length === 0 ? [] : findMissing(job.corrections);
+}
+
+/** True for an unweighed Depart on a job that began to require mass after `seenPlan`. */
+export function lacksNewMassRecord(job: Job, seenPlan: JobPlan, step: JobStep): boolean {
+  const isNewlyRequired = job.requires.mass && !seenPlan.requires.mass;
+  return (
+    step.kind === 'depart' &&
+    isNewlyRequired &&
+    !findLatestMassRecord(job.massRecords, step.vehicleId)
+  );
 }

@@ -11,6 +11,8 @@ import {
 import { ApiError } from '../../http/errors.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import type { Job } from './schemas.ts';
+import { pickJobPlan } from '../../domain/jobPlans.ts';
+import { closeJobWaits } from '../waits/service.ts';
 
 const FIRST_JOB_NUMBER = 1001;
 
@@ -23,24 +25,6 @@ interface NewJob {
 
 type JobUpdate = Partial<Pick<Job, VersionedJobField | 'status' | 'withdrawalReason'>>;
 
-function pickJobPlan(job: JobPlan): JobPlan {
-  const { driverId, serviceDate, customer, projectId, originId, destinationId } = job;
-  const { windowStart, windowEnd, notes, loadLines, requires } = job;
-  return {
-    driverId,
-    serviceDate,
-    customer,
-    projectId,
-    originId,
-    destinationId,
-    windowStart,
-    windowEnd,
-    notes,
-    loadLines,
-    requires,
-  };
-}
-
 async function assertAssignableDriver(
   { db, companyId }: Mutation,
   driverId: string,
@@ -49,7 +33,9 @@ async function assertAssignableDriver(
   if (
     (await db.$count(users, and(matchRecord(users, companyId, driverId), isActiveDriver))) === 0
   ) {
-    throw new ApiError('invalid_reference', `driverId ${driverId} is not an active driver`);
+    throw new ApiError('invalid_reference', `driverId ${driverId} is not an active driver`, {
+      field: 'driverId',
+    });
   }
 }
 
@@ -131,6 +117,8 @@ export async function updateJob(mutation: Mutation, job: Job, update: JobUpdate)
     changedFields,
   });
   mutation.recordChange('jobs', job.id, [job.driverId, driverId]);
+  // A driver who loses the job can no longer end its wait.
+  if (isReassigned || changedFields.includes('withdrawnAt')) await closeJobWaits(mutation, job.id);
 }
 
 export async function loadPlanAtVersion(

@@ -1,0 +1,1 @@
+export { SessionStack as default } from '@/components/navigation/SessionStack';
