@@ -33,7 +33,7 @@ function DiscardDraftButton({ draftKey }: { draftKey: string }): ReactNode {
   return (
     <>
       <IconButton
-        icon="trash-outline"
+        icon="arrow-undo-outline"
         label="Discard draft"
         onPress={() => setIsConfirming(true)}
       />

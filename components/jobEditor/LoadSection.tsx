@@ -1,19 +1,25 @@
-import { Fragment, type ReactNode } from 'react';
-import { Controller, useFieldArray, useFormContext } from 'react-hook-form';
+import { Fragment, useState, type ReactNode } from 'react';
+import { Controller, useController, useFieldArray, useFormContext } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { Column, Row } from '@/components/ui/Layout';
-import { SelectField } from '@/components/ui/SelectField';
+import { Column } from '@/components/ui/Layout';
+import { NumberField } from '@/components/ui/NumberField';
+import { SelectSheet } from '@/components/ui/SelectSheet';
+import { Text } from '@/components/ui/Text';
 import { UNIT_OPTIONS } from '@/constants/jobLabels';
 import { useJobSuggestions } from '@/hooks/jobs/useJobSuggestions';
 import { MAX_LOAD_LINES } from '@/server/src/domain/limits';
+import { UNIT_SYMBOLS } from '@/server/src/domain/quantities';
 import { buildEmptyLoadLine, type JobForm } from '@/services/jobs/jobForm';
 import { FormSection } from './FormSection';
 import { SuggestionField } from './SuggestionField';
 
 function LoadLineFields({ index, products }: { index: number; products: string[] }): ReactNode {
   const { control, setFocus } = useFormContext<JobForm>();
+  const {
+    field: { value: unit, onChange: setUnit },
+  } = useController({ control, name: `loadLines.${index}.unit` });
+  const [isChoosingUnit, setIsChoosingUnit] = useState(false);
   const labelSuffix = index > 0 ? ` ${index + 1}` : '';
   return (
     <>
@@ -25,31 +31,35 @@ function LoadLineFields({ index, products }: { index: number; products: string[]
         submitBehavior="submit"
         onSubmitEditing={() => setFocus(`loadLines.${index}.plannedQty`)}
       />
-      <Row align="flex-start">
-        <Column grow>
-          <FormTextField
-            control={control}
-            name={`loadLines.${index}.plannedQty`}
-            label={`Quantity${labelSuffix}`}
-            keyboardType="decimal-pad"
-            returnKeyType="done"
-          />
-        </Column>
-        <Column grow>
-          <Controller
-            control={control}
-            name={`loadLines.${index}.unit`}
-            render={({ field }) => (
-              <SelectField
-                label={`Unit${labelSuffix}`}
-                options={UNIT_OPTIONS}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </Column>
-      </Row>
+      <Column gap="xs">
+        <Text variant="label" color="muted">
+          Planned quantity
+        </Text>
+        <Controller
+          control={control}
+          name={`loadLines.${index}.plannedQty`}
+          render={({ field, fieldState }) => (
+            <NumberField
+              ref={field.ref}
+              label={`Quantity${labelSuffix}`}
+              unit={UNIT_SYMBOLS[unit]}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChangeText={field.onChange}
+              onPressUnit={() => setIsChoosingUnit(true)}
+            />
+          )}
+        />
+      </Column>
+      {isChoosingUnit && (
+        <SelectSheet
+          title="Unit"
+          options={UNIT_OPTIONS}
+          selectedId={unit}
+          onSelect={setUnit}
+          onClose={() => setIsChoosingUnit(false)}
+        />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useToday } from '@/hooks/useClock';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { buildTurnaroundPlan } from '@/server/src/domain/jobPlans';
 import { queueDriverJob } from '@/services/jobs/driverJobs';
+import { generateId } from '@/utils/ids';
 import { returnToRun } from '@/utils/navigation';
 import { formatCount } from '@/utils/textFormat';
 
@@ -17,13 +18,14 @@ export function SameAgainButton({ job, shift }: DriverJobProps): ReactNode {
   const session = useSession();
   const today = useToday();
   const checkFatigue = useFatigueGuard();
-  // Fixed at mount, so that the new job does not change the button while the screen closes.
+  // Both are fixed at mount: while the screen closes, the count holds and another tap adds no job.
+  const [id] = useState(generateId);
   const [remainingCount] = useState(useDriverRun(session.userId).unfinishedJobs.length);
 
   const startSameJob = useSaveAction(async () => {
     if (!checkFatigue()) return;
     const plan = buildTurnaroundPlan(job, session.userId, today);
-    await queueDriverJob(session, { plan, copiedFromJobId: job.id, newLocations: [] }, shift);
+    await queueDriverJob(session, { id, plan, copiedFromJobId: job.id, newLocations: [] }, shift);
     returnToRun();
   });
 
@@ -34,12 +36,7 @@ export function SameAgainButton({ job, shift }: DriverJobProps): ReactNode {
           Same again is extra to the {formatCount(remainingCount, 'job')} left on your run.
         </Text>
       )}
-      <Button
-        variant={remainingCount > 0 ? 'outline' : 'accent'}
-        icon="repeat"
-        label="Same again"
-        onPress={startSameJob}
-      />
+      <Button variant="outline" icon="repeat" label="Same again" onPress={startSameJob} />
     </>
   );
 }

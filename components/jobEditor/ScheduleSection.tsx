@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { PLAN_FIELD_LABELS } from '@/constants/planFieldLabels';
 import { useRecordList } from '@/hooks/sync/useRecords';
 import { isOvernightWindow, type JobForm } from '@/services/jobs/jobForm';
-import { PLAN_FIELD_LABELS } from '@/constants/planFieldLabels';
 import { FormSection } from './FormSection';
 import { ReferenceField } from './ReferenceField';
 

@@ -51,7 +51,12 @@ export function TypedLocationCard({ name, onAdd }: TypedLocationCardProps): Reac
           message="Try again, or add the name only."
         />
       )}
-      <Button size="compact" label="Add the name only" onPress={() => addLocation(null, null)} />
+      <Button
+        size="compact"
+        variant="outline"
+        label="Add the name only"
+        onPress={() => addLocation(null, null)}
+      />
       <Button
         size="compact"
         variant="outline"

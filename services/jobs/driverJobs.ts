@@ -5,16 +5,18 @@ import { generateId } from '@/utils/ids';
 /** Queues a job for the driver's own run. With `startShift`, the same outbox item also starts it. */
 export async function queueDriverJob(
   { outbox, services }: Session,
-  { plan, copiedFromJobId, newLocations }: Omit<DriverJobInput, 'startStep'>,
+  { id, plan, copiedFromJobId, newLocations }: Omit<DriverJobInput, 'startStep'> & { id: string },
   startShift?: Shift,
 ): Promise<void> {
   const createdAt = services.clock.now().toISOString();
   await outbox.enqueue('driverJob', {
-    id: generateId(),
+    id,
     createdAt,
     plan,
     copiedFromJobId,
-    newLocations: newLocations.filter(({ id }) => [plan.originId, plan.destinationId].includes(id)),
+    newLocations: newLocations.filter((location) =>
+      [plan.originId, plan.destinationId].includes(location.id),
+    ),
     startStep: startShift && {
       id: generateId(),
       shiftId: startShift.id,

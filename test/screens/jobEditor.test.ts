@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { editJob, getJob, getWorkingSet } from '@/server/test/support/apiActions';
+import { PDF_CONTENT } from '@/server/test/support/documentActions';
 import { launchApp } from '../support/testApp';
 import { saveRecord, setUpCompany, setUpJob } from '../support/testCompany';
 import { getOutboxItems, waitUntilSynced } from '../support/testRuntime';
@@ -54,6 +55,26 @@ describe('creating', () => {
       windowStart: '2030-06-10T12:00:00.000Z',
       windowEnd: '2030-06-10T16:00:00.000Z',
     };
+    expect((await getWorkingSet(allocator)).jobs).toMatchObject([expectedJob, expectedJob]);
+  });
+
+  test('attaches a chosen document to every load', async () => {
+    const { company, allocator } = await setUpCompany();
+    const app = await launchApp(company.allocator, { url: '/allocator/jobs/create' });
+    const file = { uri: 'file:///cache/plan.pdf', name: 'Site plan.pdf', mime: 'application/pdf' };
+    app.device.disk.set(file.uri, PDF_CONTENT);
+    app.device.services.documentPicker.pickFile.mockResolvedValue({
+      ...file,
+      sizeBytes: PDF_CONTENT.length,
+    });
+
+    await fillRequiredFields(app);
+    for (const name of ['More loads', 'Choose a file']) await app.tap(name);
+    await screen.findByText('Site plan');
+    await submitForm(app, 'Create 2 loads');
+    await waitUntilSynced(app.session);
+
+    const expectedJob = { documents: [{ title: 'Site plan' }] };
     expect((await getWorkingSet(allocator)).jobs).toMatchObject([expectedJob, expectedJob]);
   });
 
@@ -117,6 +138,17 @@ describe('editing', () => {
     await waitUntilSynced(app.session);
 
     expect((await getJob(allocator, job)).changedFields).toEqual(['notes']);
+  });
+
+  test('forgets a discarded draft', async () => {
+    const { app, url } = await openEditor({ notes: 'Use gate 1' });
+    await app.fill('Notes', 'Use gate 2');
+
+    await app.tap('Discard draft');
+    await submitForm(app, 'Discard');
+    act(() => router.push(url));
+
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Use gate 1');
   });
 
   test('replaces a load line', async () => {

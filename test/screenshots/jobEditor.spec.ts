@@ -16,7 +16,13 @@ test('Jobs tab and a new job', async ({ openPhone, getDemoUser }) => {
   await phone.fill(SEARCH_LABEL, 'zzz');
   await expect(phone.getText('No matching jobs')).toBeVisible();
   await phone.captureScreen('jobs-no-match');
-  await phone.tap('Clear search');
+  for (const name of ['Clear search', 'Dates: Today', 'Last 7 days']) await phone.tap(name);
+  await phone.page.mouse.move(180, 450);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 20_000);
+    await expect(phone.getText(/^J-1001 /)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await phone.captureScreen('jobs-last-page');
 
   await phone.setOffline(true);
   await phone.tap('Add job');
@@ -60,6 +66,7 @@ test('an empty, loading and failed list, then an edit conflict', async ({
   await phone.fill('Notes', 'Use gate 2');
   await editJob(allocator, job, { notes: `Report to the ${LONG_NAME} office`, driverId: null });
   await scrollToText(phone, 'Someone else changed this job');
+  await expect(phone.page.getByText('This job has changed')).toBeInViewport();
   await expect(phone.page.getByText('This job has changed')).not.toBeInViewport();
   await phone.captureScreen('job-edit-conflict');
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { JobListCard } from '@/components/jobs/JobListCard';
 import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -18,7 +19,6 @@ import { useJobSearch } from '@/hooks/jobs/useJobSearch';
 import { useToday } from '@/hooks/useClock';
 import type { JobStatusFilter } from '@/server/src/domain/jobSearch';
 import type { DateRange } from '@/utils/dateRange';
-import { StyleSheet } from 'react-native';
 
 const STATUS_OPTIONS: { value: JobStatusFilter | undefined; label: string }[] = [
   { value: undefined, label: 'All' },

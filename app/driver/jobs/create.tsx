@@ -14,6 +14,7 @@ import { useToday } from '@/hooks/useClock';
 import { buildTurnaroundPlan } from '@/server/src/domain/jobPlans';
 import { queueDriverJob } from '@/services/jobs/driverJobs';
 import { buildEmptyJobForm, convertFormToPlan, convertPlanToForm } from '@/services/jobs/jobForm';
+import { generateId } from '@/utils/ids';
 import { returnToRun } from '@/utils/navigation';
 import { showToast } from '@/utils/toast';
 
@@ -41,6 +42,7 @@ export default function AddLoadRoute(): ReactNode {
     requiresStops: true,
     async onSave(values) {
       await queueDriverJob(session, {
+        id: generateId(),
         plan: convertFormToPlan(values, timeZone),
         copiedFromJobId: lastJob?.id ?? null,
         newLocations: values.newLocations,

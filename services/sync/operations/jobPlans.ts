@@ -22,7 +22,8 @@ interface DriverJobPayload extends DriverJobInput {
   startStep?: Pick<JobStep, 'id' | 'shiftId' | 'vehicleId' | 'occurredAt'>;
 }
 
-function getNextRunOrder(records: Records, driverId: string | null): number {
+/** Returns the runOrder that puts a job last on the driver's run. */
+export function getNextRunOrder(records: Records, driverId: string | null): number {
   const runOrders = Object.values(records.jobs)
     .filter((job) => job.driverId === driverId && isJobUnfinished(job))
     .map((job) => job.runOrder);
@@ -100,7 +101,7 @@ const jobBatch: OutboxOperation<JobBatch & { id: string; createdAt: string }> = 
   },
   getRecordIds: ({ jobIds, plan, copiedFromJobId }) => ({
     writes: jobIds,
-    reads: [copiedFromJobId, plan.projectId, plan.originId, plan.destinationId],
+    reads: [copiedFromJobId, plan.driverId, plan.projectId, plan.originId, plan.destinationId],
   }),
   describe: ({ jobIds, plan }, records) => ({
     icon: 'add-circle-outline',
@@ -132,7 +133,7 @@ const jobEdit: OutboxOperation<{
   },
   getRecordIds: ({ jobId, plan }) => ({
     writes: [jobId],
-    reads: [plan.projectId, plan.originId, plan.destinationId],
+    reads: [plan.driverId, plan.projectId, plan.originId, plan.destinationId],
   }),
   describe: ({ jobId, plan }, records) => ({
     icon: 'create-outline',
