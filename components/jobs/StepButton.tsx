@@ -3,7 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { JOB_STEP_LABELS } from '@/constants/jobLabels';
+import { useFatigueGuard } from '@/hooks/fatigue/useFatigueGuard';
 import { useDriverRun } from '@/hooks/jobs/useDriverRun';
+import { useDepartureContext } from '@/hooks/mass/useDepartureContext';
 import { useSession } from '@/hooks/session/useSession';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { isJobInProgress } from '@/server/src/domain/jobs';
@@ -13,6 +15,7 @@ import {
   getStepStop,
   type JobStepKind,
 } from '@/server/src/domain/jobSteps';
+import { findMassBlock } from '@/server/src/domain/mass';
 import type { Job, Shift } from '@/services/api/generated/api.schemas';
 import { buildCaptureHref } from '@/services/jobs/captureDrafts';
 import { submitJobStep } from '@/services/jobs/submitJobStep';
@@ -23,31 +26,34 @@ interface StepButtonProps extends Pick<ButtonProps, 'variant' | 'flex'> {
   shift: Shift;
 }
 
-/** Performs the job's next step, or opens the form that the step needs. */
+/** Performs the job's next step, or opens the form or the rest notice that comes before it. */
 export function StepButton({ job, shift, ...buttonProps }: StepButtonProps): ReactNode {
   const session = useSession();
   const { currentJob } = useDriverRun(session.userId);
+  const checkFatigue = useFatigueGuard();
+  const massBlock = findMassBlock(useDepartureContext(job, shift.vehicleId));
   const [skippedJob, setSkippedJob] = useState<Job | null>(null);
 
   const performStep = useSaveAction(async (kind: JobStepKind) => {
     const stop = getStepStop(kind);
     if (kind === CAPTURE_STEP_KINDS[stop]) router.push(buildCaptureHref(job.id, stop));
+    else if (kind === 'depart' && massBlock) router.push(`/driver/jobs/${job.id}/mass`);
     else await submitJobStep(session, { job, shift, kind });
   });
+
+  function requestStep(kind: JobStepKind): void {
+    if ((kind === 'start' || kind === 'depart') && !checkFatigue()) return;
+    if (kind === 'start' && currentJob && currentJob.id !== job.id) setSkippedJob(currentJob);
+    else performStep(kind);
+  }
 
   const nextKind = getNextStepKind(job.steps);
   if (!nextKind) return null;
   const { action, icon } = JOB_STEP_LABELS[nextKind];
-  const isOutOfOrder = nextKind === 'start' && currentJob !== null && currentJob.id !== job.id;
 
   return (
     <>
-      <Button
-        {...buttonProps}
-        icon={icon}
-        label={action}
-        onPress={() => (isOutOfOrder ? setSkippedJob(currentJob) : performStep(nextKind))}
-      />
+      <Button {...buttonProps} icon={icon} label={action} onPress={() => requestStep(nextKind)} />
       {skippedJob && (
         <ConfirmDialog
           title="Start this job now?"

@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ChecklistOutcomeScreen } from '@/components/checklists/ChecklistOutcomeScreen';
+import { FatigueChecklistModal } from '@/components/fatigue/FatigueChecklistModal';
 import { Button } from '@/components/ui/Button';
+import { useActiveTemplate } from '@/hooks/checklists/useActiveTemplate';
+import { useActiveShift } from '@/hooks/shifts/useActiveShift';
 import { getChecklistOutcome, type ChecklistSubmission } from '@/server/src/domain/checklists';
 import { goBack, returnToRun } from '@/utils/navigation';
 
@@ -12,21 +15,40 @@ interface PrestartOutcomeProps {
   jobId: string | undefined;
 }
 
-export function PrestartOutcome({ prestart, rego, jobId }: PrestartOutcomeProps): ReactNode {
+/** The fatigue checklist, where the company has one, comes between the pre-start and the run. */
+function PassedOutcome({ prestart, rego, jobId }: PrestartOutcomeProps): ReactNode {
+  const shift = useActiveShift();
+  const fatigueTemplate = useActiveTemplate('fatigue');
+  const [isCheckingFatigue, setIsCheckingFatigue] = useState(false);
+
   function continueToWork(): void {
+    setIsCheckingFatigue(false);
     returnToRun();
     if (jobId) router.push(`/driver/jobs/${jobId}`);
   }
 
-  if (getChecklistOutcome(prestart.answers) === 'passed') {
-    return (
+  return (
+    <>
       <ChecklistOutcomeScreen
         submission={prestart}
         message={`Your shift in ${rego} has started.`}
-        footer={<Button label="Continue" onPress={continueToWork} />}
+        footer={
+          <Button
+            label="Continue"
+            onPress={fatigueTemplate && shift ? () => setIsCheckingFatigue(true) : continueToWork}
+          />
+        }
       />
-    );
-  }
+      {isCheckingFatigue && fatigueTemplate && shift && (
+        <FatigueChecklistModal template={fatigueTemplate} shift={shift} onClose={continueToWork} />
+      )}
+    </>
+  );
+}
+
+export function PrestartOutcome(props: PrestartOutcomeProps): ReactNode {
+  const { prestart, rego } = props;
+  if (getChecklistOutcome(prestart.answers) === 'passed') return <PassedOutcome {...props} />;
   return (
     <ChecklistOutcomeScreen
       submission={prestart}

@@ -1,8 +1,10 @@
 import { getChecklistOutcome, getChecklistPhotoUrls } from '@/server/src/domain/checklists';
+import { resolveShiftEnd } from '@/server/src/domain/shifts';
 import { addPrestartFaults } from '@/server/src/domain/vehicles';
 import { endShift, startShift, submitChecklistResult } from '@/services/api/generated/api';
 import type {
   ChecklistResultInput,
+  FatigueEvent,
   RecordSet,
   Shift,
   ShiftStart,
@@ -10,6 +12,7 @@ import type {
 import type { Records } from '../records';
 import { findOpenShift } from '../selectors';
 import { describePhotos, type OutboxOperation } from './operation';
+import { closeOpenWaits } from './waits';
 
 function applyChecklistResult(
   input: ChecklistResultInput,
@@ -23,8 +26,32 @@ function applyChecklistResult(
   };
 }
 
-function closeShift(shift: Shift, endAt: string): Shift {
-  return { ...shift, status: 'closed', endAt };
+export function buildFatigueEvent(
+  shift: Pick<Shift, 'id' | 'driverId'>,
+  event: Pick<FatigueEvent, 'id' | 'kind' | 'at'>,
+): FatigueEvent {
+  const { id: shiftId, driverId } = shift;
+  return { ...event, shiftId, driverId, correctionReason: null, correctedAt: null };
+}
+
+/** Closes an open shift with its waits, or moves the end of a closed one. */
+export function applyShiftEnd(shift: Shift, records: Records, endAt: string): RecordSet {
+  return {
+    shifts: [{ ...shift, status: 'closed', endAt }],
+    jobs: shift.status === 'open' ? closeOpenWaits(records, shift.driverId, endAt) : [],
+  };
+}
+
+function closeShift(
+  shift: Shift,
+  records: Records,
+  workEnd: { id: string; at: string },
+): RecordSet {
+  const endAt = resolveShiftEnd(shift, workEnd.at);
+  return {
+    ...applyShiftEnd(shift, records, endAt),
+    fatigueEvents: [buildFatigueEvent(shift, { id: workEnd.id, kind: 'work_end', at: endAt })],
+  };
 }
 
 const checklistResult: OutboxOperation<ChecklistResultInput> = {
@@ -47,6 +74,10 @@ const shiftStart: OutboxOperation<ShiftStart & { id: string }> = {
     if (records.shifts[id]) return {};
     const startAt = prestart.startedAt;
     const olderShift = findOpenShift(records, driverId);
+    // The server gives this work_end its own id, and it arrives together with the new shift.
+    const closure = olderShift
+      ? closeShift(olderShift, records, { id: `${olderShift.id}.end`, at: startAt })
+      : {};
     const shift: Shift = {
       id,
       driverId,
@@ -62,8 +93,12 @@ const shiftStart: OutboxOperation<ShiftStart & { id: string }> = {
         records,
         driverId,
       ),
-      shifts: olderShift ? [closeShift(olderShift, startAt), shift] : [shift],
-      fatigueEvents: [{ id, driverId, shiftId: id, kind: 'work_start', at: startAt }],
+      jobs: closure.jobs,
+      shifts: [...(closure.shifts ?? []), shift],
+      fatigueEvents: [
+        ...(closure.fatigueEvents ?? []),
+        buildFatigueEvent(shift, { id, kind: 'work_start', at: startAt }),
+      ],
     };
   },
   getRecordIds: ({ id }) => ({ writes: [id] }),
@@ -80,11 +115,7 @@ const shiftEnd: OutboxOperation<{ id: string; shiftId: string; endAt: string }> 
   send: ({ id, shiftId, endAt }, api) => endShift(shiftId, { mutationId: id, endAt }, api),
   apply({ id, shiftId, endAt }, records) {
     const shift = records.shifts[shiftId];
-    if (shift?.status !== 'open') return {};
-    return {
-      shifts: [closeShift(shift, endAt)],
-      fatigueEvents: [{ id, driverId: shift.driverId, shiftId, kind: 'work_end', at: endAt }],
-    };
+    return shift?.status === 'open' ? closeShift(shift, records, { id, at: endAt }) : {};
   },
   getRecordIds: ({ shiftId }) => ({ writes: [shiftId] }),
   describe: () => ({ icon: 'log-out-outline', title: 'Shift ended' }),
