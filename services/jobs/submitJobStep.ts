@@ -4,6 +4,7 @@ import type { Job, Shift } from '@/services/api/generated/api.schemas';
 import type { Session } from '@/services/session/session';
 import type { OutboxPayloads } from '@/services/sync/operations';
 import { hasEntity } from '@/services/sync/outboxItem';
+import { dismissArrivalNotification } from '@/services/tracking/arrivalAnnouncement';
 import { closePreviousWaits } from '@/services/tracking/openWaits';
 import { generateId } from '@/utils/ids';
 import type { StepCaptures } from './captureForm';
@@ -81,5 +82,6 @@ export async function submitJobStep(session: Session, request: StepRequest): Pro
       })),
     },
   });
+  dismissArrivalNotification(session);
   services.haptics.signalSuccess();
 }

@@ -27,14 +27,14 @@ export async function navigateToLocation(
   location: Location | undefined,
 ): Promise<void> {
   if (!location) {
-    return showToast('warning', 'This stop has no location yet', 'Ask your allocator where to go.');
+    return showToast('info', 'This stop has no location yet', 'Ask your allocator where to go.');
   }
   const destination = getGeofence(location);
   if (!destination) {
     const advice = location.address
       ? `Its address is ${location.address}.`
       : 'Ask your allocator for directions.';
-    return showToast('warning', `${location.name} isn't on the map`, advice);
+    return showToast('info', "This stop isn't on the map", advice);
   }
   const app = NAVIGATION_APPS[accountStore.getState().user.navPref];
   try {

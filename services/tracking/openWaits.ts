@@ -39,8 +39,8 @@ export async function closePreviousWaits(session: WaitSession, latestAt: string)
 
 /** Closes the waits that were still in the outbox when the server closed their shift. */
 export async function closeOffShiftWaits(session: WaitSession): Promise<void> {
-  const { records } = session.recordsStore.getState();
-  if (findOpenShift(records, session.userId)) return;
+  const { records, isLoaded } = session.recordsStore.getState();
+  if (!isLoaded || findOpenShift(records, session.userId)) return;
   for (const { job, wait } of listOpenWaits(records, session.userId)) {
     const [latestAt = session.services.clock.now().toISOString()] = Object.values(records.shifts)
       .flatMap(({ endAt }) => (endAt && endAt >= wait.enteredAt ? endAt : []))

@@ -25,7 +25,8 @@ export function startTaskRegistration(session: TrackingSession): TaskRegistratio
 
   async function updateRegistration(): Promise<TrackingStatus> {
     if (!findTrackedShift(session)) {
-      await location.stopUpdates();
+      // Without the record cache the shift is unknown, so the task stays until the first sync.
+      if (signal.aborted || recordsStore.getState().isLoaded) await location.stopUpdates();
       return location.getAccess();
     }
     const access = await location.getAccess();
@@ -47,7 +48,8 @@ export function startTaskRegistration(session: TrackingSession): TaskRegistratio
   });
 
   function refreshIfInputsChanged(): void {
-    const inputsJson = JSON.stringify([findTrackedShift(session)?.id, listGeofences()]);
+    const { isLoaded } = recordsStore.getState();
+    const inputsJson = JSON.stringify([isLoaded, findTrackedShift(session)?.id, listGeofences()]);
     if (inputsJson === registeredInputsJson) return;
     registeredInputsJson = inputsJson;
     void refreshRegistration();
@@ -61,7 +63,7 @@ export function startTaskRegistration(session: TrackingSession): TaskRegistratio
   });
   signal.addEventListener('abort', () => {
     unsubscribeLifecycle();
-    refreshIfInputsChanged();
+    void refreshRegistration();
   });
   refreshIfInputsChanged();
   return { statusStore, refreshRegistration };
