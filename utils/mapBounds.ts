@@ -7,8 +7,8 @@ export interface MapBounds {
   east: number;
 }
 
-/** About 2 km. */
-const GRID_DEGREES = 0.02;
+/** About 1 km. */
+const GRID_DEGREES = 0.01;
 
 /**
  * Returns a box around `points`, or null when there are none. The box is aligned to a grid, so it
@@ -16,11 +16,11 @@ const GRID_DEGREES = 0.02;
  */
 export function calculateMapBounds(points: Coordinates[]): MapBounds | null {
   if (points.length === 0) return null;
-  const rowIndexes = points.map(({ lat }) => Math.floor(lat / GRID_DEGREES));
-  const columnIndexes = points.map(({ lng }) => Math.floor(lng / GRID_DEGREES));
+  const rowIndexes = points.map(({ lat }) => Math.round(lat / GRID_DEGREES));
+  const columnIndexes = points.map(({ lng }) => Math.round(lng / GRID_DEGREES));
   return {
-    south: Math.min(...rowIndexes) * GRID_DEGREES,
-    west: Math.min(...columnIndexes) * GRID_DEGREES,
+    south: (Math.min(...rowIndexes) - 1) * GRID_DEGREES,
+    west: (Math.min(...columnIndexes) - 1) * GRID_DEGREES,
     north: (Math.max(...rowIndexes) + 1) * GRID_DEGREES,
     east: (Math.max(...columnIndexes) + 1) * GRID_DEGREES,
   };

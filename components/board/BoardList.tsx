@@ -84,7 +84,7 @@ export function BoardList({ board, date, query }: BoardListProps): ReactNode {
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    paddingTop: spacing.xs,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
   header: { paddingBottom: spacing.md },

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListToolbar } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
+import { spacing } from '@/constants/theme';
 import { DaySwitch } from './DaySwitch';
 
 interface BoardToolbarProps {
@@ -25,7 +27,7 @@ export function BoardToolbar({
     <ListToolbar>
       <SyncBanner />
       {query === null ? (
-        <Row gap="sm">
+        <Row gap="sm" style={styles.row}>
           <DaySwitch date={date} onChange={onDateChange} />
           <IconButton
             tinted
@@ -35,7 +37,7 @@ export function BoardToolbar({
           />
         </Row>
       ) : (
-        <Row gap="sm">
+        <Row gap="sm" style={styles.row}>
           <Column grow>
             <SearchField
               autoFocus
@@ -55,3 +57,5 @@ export function BoardToolbar({
     </ListToolbar>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingBottom: spacing.sm } });

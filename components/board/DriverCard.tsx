@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useDriverPosition } from '@/hooks/board/useDriverPosition';
 import { useRestSummary } from '@/hooks/fatigue/useRestSummary';
 import { useRecords } from '@/hooks/sync/useRecords';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useNow } from '@/hooks/useClock';
 import { isJobInProgress } from '@/server/src/domain/jobs';
 import { countRunJobs, type BoardDriver } from '@/services/board/board';
@@ -23,7 +24,9 @@ export const DriverCard = memo(function DriverCard({ driver }: { driver: BoardDr
   const now = useNow();
   const restSummary = useRestSummary(id);
   const stop = useRecords((records) => describeDriverStop(records, driver));
-  const { kind, ...badge } = getDriverStatus(driver, position, now);
+  // While this phone is offline, an old position says nothing about the driver's signal.
+  const livePosition = useSyncStatus('isServerReachable') ? position : undefined;
+  const { kind, ...badge } = getDriverStatus(driver, livePosition, now);
   const detail = capitaliseFirstLetter(joinDetails(rego, stop));
   const jobCount = countRunJobs(run);
   const completedCount = run.completedJobs.length;
@@ -34,7 +37,7 @@ export const DriverCard = memo(function DriverCard({ driver }: { driver: BoardDr
     <Card padding="md" gap="sm" onPress={() => openRun(id)}>
       <Row>
         <Avatar name={name} tone={shift ? 'primary' : 'neutral'} />
-        <Column grow gap="none">
+        <Column grow gap="xxs">
           <Row gap="sm">
             <Text grow variant="item" numberOfLines={2}>
               {name}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CloseShiftButton } from '@/components/shifts/CloseShiftButton';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -7,6 +8,7 @@ import { ItemRow } from '@/components/ui/ItemRow';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
+import { spacing } from '@/constants/theme';
 import { useTimeZone } from '@/hooks/session/useAccount';
 import { useRecord } from '@/hooks/sync/useRecords';
 import { useToday } from '@/hooks/useClock';
@@ -17,7 +19,7 @@ import { RunJobSummary } from './RunJobSummary';
 
 function SectionHeading({ title }: { title: string }): ReactNode {
   return (
-    <Text role="heading" variant="overline" color="muted">
+    <Text role="heading" variant="overline" color="muted" style={styles.heading}>
       {title}
     </Text>
   );
@@ -64,3 +66,5 @@ export function RunFooter({ completedJobs, shift }: RunFooterProps): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ heading: { paddingTop: spacing.sm } });

@@ -25,8 +25,8 @@ export function RunJobSummary({ job }: { job: Job }): ReactNode {
   );
 
   return (
-    <Column grow gap="xxs">
-      <Text variant="label" numberOfLines={2}>
+    <Column grow gap="xs">
+      <Text variant="label" numberOfLines={3}>
         {formatRoute(route)}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={2}>

@@ -49,7 +49,7 @@ export function WithdrawJobForm({
         control={form.control}
         name="reason"
         label="Reason"
-        hint="The driver sees this."
+        hint="Shown on the job."
         multiline
       />
       <Button variant="danger" label="Withdraw job" onPress={withdrawJob} />

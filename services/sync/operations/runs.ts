@@ -4,6 +4,7 @@ import { cancelJob, reassignJobs, reorderRun, withdrawJob } from '@/services/api
 import { formatCount } from '@/utils/textFormat';
 import type { Records } from '../records';
 import { describeJob } from '../selectors';
+import { getNextRunOrder } from './jobPlans';
 import type { OutboxOperation } from './operation';
 
 // No `apply` here raises `version`, because the job editor sends it as baseVersion.
@@ -36,9 +37,7 @@ const jobReassignment: OutboxOperation<{ id: string; jobIds: string[]; driverId:
     send: ({ id, jobIds, driverId }, api) =>
       reassignJobs({ mutationId: id, jobIds, driverId }, api),
     apply({ jobIds, driverId }, records) {
-      const lastRunOrder = Object.values(records.jobs)
-        .filter((job) => job.driverId === driverId && isJobUnfinished(job))
-        .reduce((maximum, job) => Math.max(maximum, job.runOrder), 0);
+      const firstRunOrder = getNextRunOrder(records, driverId);
       const movedJobs = jobIds
         .flatMap((jobId) => records.jobs[jobId] ?? [])
         .filter((job) => job.driverId !== driverId && isJobUnfinished(job));
@@ -46,7 +45,7 @@ const jobReassignment: OutboxOperation<{ id: string; jobIds: string[]; driverId:
         jobs: movedJobs.map((job, index) => ({
           ...job,
           driverId,
-          runOrder: lastRunOrder + index + 1,
+          runOrder: firstRunOrder + index,
           seenVersion: 0,
           changedFields: [],
         })),
