@@ -31,7 +31,9 @@ export function JobTimeline({ job }: { job: Job }): ReactNode {
       <Text role="heading" variant="overline" color="muted">
         Timeline
       </Text>
-      {!isOnline && <Text color="muted">Edits and checklists load when you are back online.</Text>}
+      {!isOnline && !data && (
+        <Text color="muted">Edits and checklists load when you are back online.</Text>
+      )}
       {isOnline && isError && (
         <Banner
           tone="warning"

@@ -38,7 +38,7 @@ export function PlanCard({ job }: { job: Job }): ReactNode {
         label="Assigned to"
         value={driver ? joinDetails(driver.name, isUnfinished && seenText) : 'Nobody yet'}
       />
-      {isUnfinished && <DetailRow label="Paperwork" value={formatRequirements(job.requires)} />}
+      {isUnfinished && <Text color="muted">{formatRequirements(job.requires)}</Text>}
       {job.notes !== '' && (
         <>
           <Divider />

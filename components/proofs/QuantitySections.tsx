@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { JOB_STOP_LABELS } from '@/constants/jobLabels';
+import { STOP_QUANTITY_LABELS } from '@/constants/reportLabels';
 import {
   getStopDocketNo,
   summariseLoadLines,
@@ -11,7 +12,6 @@ import { JOB_STOPS, type JobStop } from '@/server/src/domain/jobs';
 import { formatMeasurement } from '@/server/src/domain/quantities';
 import type { Job } from '@/services/api/generated/api.schemas';
 import { describeVariance } from '@/services/reports/receipt';
-import { STOP_QUANTITY_LABELS } from '@/constants/reportLabels';
 import { joinDetails } from '@/utils/textFormat';
 import { ReceiptSection } from './ReceiptSection';
 

@@ -8,6 +8,7 @@ import { StackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { REPORT_LABELS } from '@/constants/reportLabels';
 import type { RowSource } from '@/hooks/reports/usePagedRows';
+import { useReportRefresh } from '@/hooks/reports/useReportRefresh';
 import { useSession } from '@/hooks/session/useSession';
 import type { ReportName } from '@/server/src/domain/reports';
 import { describeError } from '@/services/api/errors';
@@ -44,6 +45,7 @@ export function ReportScreen<Summary, Row extends { id: string }>({
   emptyTitle,
 }: ReportScreenProps<Summary, Row>): ReactNode {
   const session = useSession();
+  useReportRefresh();
   const { title, icon } = REPORT_LABELS[reportName];
   const { mutate: exportCsv, isPending } = useMutation({
     mutationFn: () => shareReportCsv(session, reportName, filter, subject),

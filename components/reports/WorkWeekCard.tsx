@@ -6,10 +6,13 @@ import { ItemRow } from '@/components/ui/ItemRow';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useTimeZone } from '@/hooks/session/useAccount';
+import { countRangeDays } from '@/server/src/domain/reports';
 import type { WorkBreach, WorkDay, WorkWeek } from '@/services/api/generated/api.schemas';
 import { formatDuration, formatTimeRange, parseInZone } from '@/utils/dateFormat';
 import { formatPeriod } from '@/utils/fatigueFormat';
 import { joinDetails } from '@/utils/textFormat';
+
+const DAYS_PER_WEEK = 7;
 
 function describeBreach({ cause, limit }: WorkBreach): string {
   const rule =
@@ -48,7 +51,7 @@ function WorkDayRow({ day }: { day: WorkDay }): ReactNode {
           tone="danger"
           icon="alert-circle"
           title={describeBreach(breach)}
-          message={`Worked on ${formatTimeRange(breach.startAt, breach.endAt, timeZone)}`}
+          message={`Kept working ${formatTimeRange(breach.startAt, breach.endAt, timeZone)}`}
         />
       ))}
     </Column>
@@ -56,12 +59,13 @@ function WorkDayRow({ day }: { day: WorkDay }): ReactNode {
 }
 
 export function WorkWeekCard({ week }: { week: WorkWeek }): ReactNode {
-  const dates = [...new Set([week.from, week.to])];
+  const monday = parseInZone(week.from, 'utc').startOf('week');
+  const isPartial = countRangeDays(week) < DAYS_PER_WEEK;
   return (
     <Card padding="md" gap="sm">
       <ItemRow
         icon="calendar-outline"
-        title={dates.map((date) => parseInZone(date, 'utc').toFormat('d LLL')).join(' – ')}
+        title={`${isPartial ? 'Part week' : 'Week'} of ${monday.toFormat('d LLL')}`}
         detail={formatRest(week.restMinutes)}
         trailing={<Text variant="item">{formatDuration(week.workMinutes)}</Text>}
       />

@@ -62,7 +62,7 @@ export function renderQuantities(job: Job): Html {
   ]);
   const variances = lines.flatMap((line) => {
     const description = describeVariance(line);
-    return description ? html`<p class="variance">${line.product} ${description}</p>` : [];
+    return description ? html`<p class="variance">${line.product} · ${description}</p>` : [];
   });
   const corrections = job.corrections.map((correction) => {
     const text = `${describeCorrection(job, correction)} (${correction.reason})`;

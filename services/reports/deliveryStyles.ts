@@ -12,6 +12,7 @@ export const deliveryStyles = html`<style>
     margin: 0;
   }
   body {
+    padding: 0 1px;
     font:
       12px/1.35 -apple-system,
       Roboto,
@@ -58,7 +59,7 @@ export const deliveryStyles = html`<style>
     font-size: 13px;
   }
   section {
-    margin-top: 14px;
+    margin-top: 17px;
   }
   .columns {
     display: flex;
@@ -128,7 +129,7 @@ export const deliveryStyles = html`<style>
   figure img {
     display: block;
     width: 100%;
-    height: 100px;
+    height: 115px;
     object-fit: contain;
     border-radius: 5px;
     background: ${colors.neutralFill};

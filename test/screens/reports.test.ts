@@ -54,3 +54,31 @@ test('changing the dates reloads the report', async () => {
 
   expect(await screen.findByText('No loads delivered')).toBeOnTheScreen();
 });
+
+test('a range over one year is shortened from the date just chosen', async () => {
+  const app = await openReports();
+  await app.tap(/Loads for invoicing/);
+
+  await app.tap(/^Dates/);
+  await app.tap(/^From/);
+  await app.fill('Choose a date', '2020-01-01');
+  await app.tap('Show these dates');
+
+  expect(await screen.findByText('Wed 1 Jan 2020 – Thu 31 Dec 2020')).toBeOnTheScreen();
+});
+
+test('a load corrected from the report shows its new quantity on return', async () => {
+  const app = await openReports();
+  await app.tap(/Loads for invoicing/);
+  await app.tap('Each load');
+  await app.tap(/J-1002/);
+
+  await app.tap('Correct a quantity or docket');
+  await app.fill('Correct quantity', '31.48');
+  await app.tap('Typing mistake');
+  await app.tap('Save correction');
+  await screen.findByText('Delivered · corrected');
+  await app.tap('Back');
+
+  expect(await screen.findByRole('button', { name: /31\.48 t/ })).toHaveTextContent(/J-1002/);
+});

@@ -5,13 +5,15 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { usePagedRows } from '@/hooks/reports/usePagedRows';
+import { useReportRefresh } from '@/hooks/reports/useReportRefresh';
 import { useSession } from '@/hooks/session/useSession';
 import { listShiftHistory } from '@/services/api/generated/api';
 
 export default function HistoryRoute(): ReactNode {
   const { api } = useSession();
+  useReportRefresh();
   const shifts = usePagedRows({
-    queryKey: ['shiftHistory'],
+    queryKey: ['report', 'shiftHistory'],
     fetchPage: (cursor) => listShiftHistory({ cursor }, api),
   });
   return (

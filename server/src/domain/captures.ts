@@ -1,5 +1,6 @@
 import type { JobStop, LoadLine } from './jobs.ts';
 import { CAPTURE_STEP_KINDS, findStep, type JobStep, type StepQuantity } from './jobSteps.ts';
+import type { Proof } from './proofs.ts';
 import { calculateVariance, convertToKg, type Measurement, type Variance } from './quantities.ts';
 
 /** Replaces either the `quantity` of one load line or the `docketNo` at `stop`. */
@@ -10,8 +11,12 @@ export interface Correction {
   docketNo: string | null;
 }
 
+export interface CapturedValues extends Pick<JobStep, 'kind' | 'quantities'> {
+  proofs: Pick<Proof, 'kind' | 'docketNo'>[];
+}
+
 export interface JobCaptures {
-  steps: JobStep[];
+  steps: CapturedValues[];
   /** Oldest first. */
   corrections: Correction[];
 }

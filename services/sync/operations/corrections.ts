@@ -11,8 +11,7 @@ const correction: OutboxOperation<{ id: string; jobId: string; input: Correction
     if (!job || job.corrections.some((stored) => stored.id === id)) return {};
     return { jobs: [{ ...job, corrections: [...job.corrections, { ...fields, id, authorId }] }] };
   },
-  // The job is only read, so a refused correction does not hold back the job's later steps.
-  getRecordIds: ({ id, jobId, input }) => ({ writes: [id], reads: [jobId, input.shiftId] }),
+  getRecordIds: ({ jobId, input }) => ({ writes: [jobId], reads: [input.shiftId] }),
   describe: ({ jobId, input }, records) => ({
     icon: 'pencil-outline',
     title: input.docketNo === null ? 'Quantity corrected' : 'Docket number corrected',

@@ -69,7 +69,6 @@ export function createChecklistRowLoader(
       .orderBy(...keyset.orderBy)
       .limit(page.limit);
     return rows.map((row) => ({
-      ...row.checklist,
       failedPrompts: row.answers.filter(({ passed }) => !passed).map(({ prompt }) => prompt),
       driverName: getName(row.driverId),
       rego: getName(row.vehicleId),
@@ -77,6 +76,7 @@ export function createChecklistRowLoader(
       clearedAt: row.resolvedAt,
       clearedByName: getName(row.resolvedById),
       clearanceNote: row.resolutionNote,
+      ...row.checklist,
     }));
   };
 }

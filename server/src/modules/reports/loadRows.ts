@@ -1,22 +1,31 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { corrections, jobs, jobSteps } from '../../db/schema/index.ts';
-import { getDocketNo, getStopQuantities, type Correction } from '../../domain/captures.ts';
-import { CAPTURE_STEP_KINDS, findStep, type JobStep } from '../../domain/jobSteps.ts';
+import {
+  getDocketNo,
+  getStopQuantities,
+  type CapturedValues,
+  type Correction,
+} from '../../domain/captures.ts';
+import { CAPTURE_STEP_KINDS, findStep } from '../../domain/jobSteps.ts';
 import { getInvoiceLines } from '../../domain/reports.ts';
 import { selectLocalDate, type ReportContext } from './context.ts';
 import { buildKeyset, type PageRequest } from './paging.ts';
 import type { LoadRow } from './schemas.ts';
 
-type CaptureStep = JobStep & { vehicleId: string; locationId: string | null };
+type CaptureStep = CapturedValues & {
+  driverId: string;
+  vehicleId: string;
+  locationId: string | null;
+};
 
 /** A job's rows of `table` as a JSON array, in the order received. */
 function selectJobRows<Row>(
   table: typeof jobSteps | typeof corrections,
-  columns: Record<keyof Row, PgColumn>,
+  columns: Record<keyof Row, PgColumn | SQL>,
   condition?: SQL,
 ): SQL<Row[]> {
-  const fields = Object.entries<PgColumn>(columns).map(
+  const fields = Object.entries<PgColumn | SQL>(columns).map(
     ([key, column]) => sql`${key}::text, ${column}`,
   );
   const row = sql`json_build_object(${sql.join(fields, sql`, `)})`;
@@ -25,10 +34,12 @@ function selectJobRows<Row>(
 }
 
 function selectCaptureSteps(): SQL<CaptureStep[]> {
-  const { id, kind, driverId, vehicleId, locationId, occurredAt, quantities, proofs } = jobSteps;
+  const { kind, driverId, vehicleId, locationId, quantities, docketNo } = jobSteps;
+  // The stored proofs are most of a step's size, and a report needs only their docket number.
+  const proofs = sql`json_build_array(json_build_object('kind', 'docket', 'docketNo', ${docketNo}))`;
   return selectJobRows<CaptureStep>(
     jobSteps,
-    { id, kind, driverId, vehicleId, locationId, occurredAt, quantities, proofs },
+    { kind, driverId, vehicleId, locationId, quantities, proofs },
     inArray(kind, Object.values(CAPTURE_STEP_KINDS)),
   );
 }
@@ -50,7 +61,11 @@ export async function queryLoadRows(
   const isCompleted = and(eq(jobs.companyId, caller.companyId), eq(jobs.status, 'completed'));
   const rows = await db
     .select({
-      job: { id, jobNumber, serviceDate, customer, projectId },
+      id,
+      jobNumber,
+      serviceDate,
+      customer,
+      projectId,
       at: sql<string>`${completedAt}`.mapWith(completedAt),
       date: selectLocalDate(context, completedAt),
       originId: jobs.originId,
@@ -69,10 +84,14 @@ export async function queryLoadRows(
     const pickups = getStopQuantities(row, 'pickup');
     const { basis, lines } = getInvoiceLines(row);
     return {
-      ...row.job,
+      id: row.id,
+      jobNumber: row.jobNumber,
+      serviceDate: row.serviceDate,
+      customer: row.customer,
+      projectId: row.projectId,
       at: row.at,
       date: row.date,
-      projectName: getName(row.job.projectId),
+      projectName: getName(row.projectId),
       originName: getName(findStep(row.steps, 'load')?.locationId ?? row.originId),
       destinationName: getName(deliveryStep?.locationId ?? row.destinationId),
       driverName: getName(deliveryStep?.driverId),

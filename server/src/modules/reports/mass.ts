@@ -63,11 +63,11 @@ export function createMassRowLoader(
       .orderBy(...keyset.orderBy)
       .limit(page.limit);
     return rows.map((row) => ({
-      ...row.record,
       rego: getName(row.vehicleId),
       driverName: getName(row.driverId),
       originName: getName(row.originId),
       destinationName: getName(row.destinationId),
+      ...row.record,
     }));
   };
 }

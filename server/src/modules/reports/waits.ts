@@ -87,9 +87,9 @@ export function createWaitRowLoader(
       .orderBy(...keyset.orderBy)
       .limit(page.limit);
     return rows.map((row) => ({
-      ...row.wait,
       locationName: context.getName(row.locationId),
       driverName: context.getName(row.driverId),
+      ...row.wait,
     }));
   };
 }
