@@ -33,5 +33,5 @@ export function AuthScreen({ title, children }: { title: string; children: React
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: { flexGrow: 2, padding: spacing.xxl },
+  content: { flexGrow: 1, padding: spacing.xxl },
 });

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Column } from '@/components/ui/Layout';
@@ -44,10 +44,14 @@ function TruckLogo(): ReactNode {
 
 export function BrandPanel(): ReactNode {
   const insets = useSafeAreaInsets();
+  const minHeight = useWindowDimensions().height / 3;
   return (
     <ColorsContext value={heroColors}>
       <StatusBar style="light" />
-      <Column justify="flex-end" style={[styles.panel, { paddingTop: insets.top + spacing.xxxl }]}>
+      <Column
+        justify="flex-end"
+        style={[styles.panel, { minHeight, paddingTop: insets.top + spacing.xxxl }]}
+      >
         <TruckLogo />
         <Column gap="xs">
           <Text aria-label="Tareline" variant="wordmark">
@@ -66,6 +70,6 @@ export function BrandPanel(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, padding: spacing.xxl, backgroundColor: heroColors.card },
+  panel: { padding: spacing.xxl, backgroundColor: heroColors.card },
   lightWeight: { fontWeight: '300' },
 });

@@ -28,18 +28,22 @@ export function PreferencesCard(): ReactNode {
 
   return (
     <Card padding="md">
-      <ItemRow
-        icon="navigate-outline"
-        title="Navigation app"
-        detail="Opens when you tap Navigate"
-      />
-      <ChipGroup
-        label="Navigation app"
-        options={NAVIGATION_OPTIONS}
-        value={user.navPref}
-        onChange={(navPref) => updateSettings({ navPref })}
-      />
-      <Divider />
+      {user.role === 'driver' && (
+        <>
+          <ItemRow
+            icon="navigate-outline"
+            title="Navigation app"
+            detail="Opens when you tap Navigate"
+          />
+          <ChipGroup
+            label="Navigation app"
+            options={NAVIGATION_OPTIONS}
+            value={user.navPref}
+            onChange={(navPref) => updateSettings({ navPref })}
+          />
+          <Divider />
+        </>
+      )}
       <SwitchRow
         icon={user.voiceOn ? 'volume-high-outline' : 'volume-mute-outline'}
         title="Voice"

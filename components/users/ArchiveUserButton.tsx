@@ -12,12 +12,12 @@ export function ArchiveUserButton({ user }: { user: User }): ReactNode {
   const { outbox, services } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const isServerReachable = useSyncStatus('isServerReachable');
-  const paragraphs = [
+  const sentences = [
     isServerReachable
-      ? "They'll be signed out at once. Their past work is kept."
-      : "You're offline, so they keep their access until this phone reconnects.",
+      ? "They'll be signed out at once."
+      : "They'll be signed out when you're back online.",
     useDriverReleaseNotice(user.id),
-    'Restoring them lets them sign in and upload anything unsynced.',
+    'You can restore them later.',
   ];
   const archiveUser = useSaveAction(() =>
     outbox.enqueue('userArchival', {
@@ -39,7 +39,7 @@ export function ArchiveUserButton({ user }: { user: User }): ReactNode {
       {isConfirming && (
         <ConfirmDialog
           title="Archive this user?"
-          message={paragraphs.filter(Boolean).join('\n\n')}
+          message={sentences.filter(Boolean).join(' ')}
           confirmLabel="Archive"
           onConfirm={archiveUser}
           onClose={() => setIsConfirming(false)}

@@ -1,4 +1,4 @@
-import { isJobUnfinished } from '@/server/src/domain/jobs';
+import { isJobInProgress, isJobUnfinished } from '@/server/src/domain/jobs';
 import { findOpenShift } from '@/services/sync/selectors';
 import { formatCount } from '@/utils/textFormat';
 import { useRecords } from '../sync/useRecords';
@@ -6,13 +6,16 @@ import { useRecords } from '../sync/useRecords';
 /** Says what happens to a driver's shift and jobs when they stop driving. Empty when nothing does. */
 export function useDriverReleaseNotice(userId: string): string {
   return useRecords((records) => {
-    const jobCount = Object.values(records.jobs).filter(
+    const jobs = Object.values(records.jobs).filter(
       (job) => job.driverId === userId && isJobUnfinished(job),
-    ).length;
+    );
+    const startedCount = jobs.filter(isJobInProgress).length;
+    const plannedCount = jobs.length - startedCount;
     const sentences = [
       findOpenShift(records, userId) &&
-        "They're on shift, so their phone may hold records that haven't synced. The shift will end.",
-      jobCount > 0 && `Their ${formatCount(jobCount, 'unfinished job')} will move to Unassigned.`,
+        "They're on shift and may have unsynced records. The shift will end.",
+      plannedCount > 0 && `${formatCount(plannedCount, 'planned job')} will be unassigned.`,
+      startedCount > 0 && `${formatCount(startedCount, 'started job')} will need reassigning.`,
     ];
     return sentences.filter(Boolean).join(' ');
   });

@@ -7,6 +7,7 @@ import { createApiClient } from './support/apiClient.ts';
 import { test } from './support/fixtures.ts';
 import { connectLive } from './support/liveClient.ts';
 import { runOperatorCommand } from './support/operatorCommands.ts';
+import { createTestCompany } from './support/testCompany.ts';
 
 const SUITE_OPTIONS = { timeout: 60_000 };
 
@@ -67,7 +68,7 @@ describe('company:create', SUITE_OPTIONS, () => {
   });
 
   test.for([
-    [{ 'time-zone': 'AEST' }, '--time-zone: '],
+    [{ 'time-zone': 'AEST' }, 'must be an IANA name, received AEST'],
     [{ 'licence-expiry': '31/12/2099' }, '--licence-expiry: '],
     [{ colour: 'red' }, "Unknown option '--colour'"],
   ])('reports %j in one line', async ([overrides, expectedText]) => {
@@ -97,10 +98,11 @@ describe('company:licence', SUITE_OPTIONS, () => {
     });
   });
 
-  test('lists the ids of companies that share a name', async ({ company, otherCompany }) => {
-    const result = await runCommand('setLicence', { company: 'Test Haulage', status: 'active' });
-    expectOneLineError(result, company.id);
-    expect(result.stderr).toContain(otherCompany.id);
+  test('lists the ids of companies that share a name', async ({ server }) => {
+    const name = `Haulage ${randomUUID()}`;
+    const companies = await Promise.all([1, 2].map(() => createTestCompany(server.db, { name })));
+    const result = await runCommand('setLicence', { company: name, status: 'active' });
+    for (const { id } of companies) expectOneLineError(result, id);
   });
 
   test('names a missing option', async () => {

@@ -103,16 +103,15 @@ describe('PUT /users/{userId}/archival', () => {
     expect((await getWorkingSet(admin)).shifts).toMatchObject([{ id: shift.id, status: 'closed' }]);
   });
 
-  test("unassigns a driver's unfinished jobs only", async ({ admin, driver, company, shift }) => {
-    const completedJob = await createJob(admin, company);
+  test("unassigns only a driver's planned jobs", async ({ admin, driver, company, shift }) => {
+    const plannedJob = await createJob(admin, company);
     const startedJob = await createJob(admin, company);
-    await advanceJob(driver, completedJob, shift, 'complete');
     await advanceJob(driver, startedJob, shift, 'load');
 
     await setUserArchived(admin, driver.user.id, true);
 
-    expect((await getJob(admin, completedJob)).driverId).toBe(driver.user.id);
-    expect(await getJob(admin, startedJob)).toMatchObject({ driverId: null, status: 'loaded' });
+    expect((await getJob(admin, plannedJob)).driverId).toBeNull();
+    expect((await getJob(admin, startedJob)).driverId).toBe(driver.user.id);
   });
 
   test('lets a restored driver upload a queued step', async ({ server, admin, company, shift }) => {

@@ -106,7 +106,7 @@ test('warns about the shift and jobs before archiving a driver', async () => {
   const { company, driver } = await setUpJob();
   const app = await launchApp(company.admin, { url: `/admin/users/${company.driver.id}` });
   await app.tap('Archive user');
-  await screen.findByText(/records that haven't synced.*1 unfinished job will move to Unassigned/);
+  await screen.findByText(/may have unsynced records.*1 planned job will be unassigned/);
   await app.tap('Archive');
   await screen.findByText('Archived');
   await waitUntilSynced(app.session);

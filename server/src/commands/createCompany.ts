@@ -9,6 +9,7 @@ import { CHECKLIST_TYPES } from '../domain/checklists.ts';
 import { DEFAULT_JOB_REQUIREMENTS } from '../domain/jobs.ts';
 import { STARTER_TEMPLATES } from '../domain/starterTemplates.ts';
 import { dateSchema, nameSchema } from '../http/fieldSchemas.ts';
+import { assertTimeZoneKnown } from '../modules/admin/companySettings.ts';
 import { issueAccountLink } from '../modules/auth/accountLinks.ts';
 import { insertCompany } from '../modules/companies/insertCompany.ts';
 import { emailSchema } from '../modules/users/schemas.ts';
@@ -20,7 +21,7 @@ const USAGE =
 
 const optionsSchema = z.object({
   name: nameSchema,
-  'time-zone': z.enum(Intl.supportedValuesOf('timeZone'), 'Unknown IANA time zone'),
+  'time-zone': nameSchema,
   'licence-expiry': dateSchema,
   'admin-name': nameSchema,
   'admin-email': emailSchema,
@@ -62,6 +63,7 @@ await runCommand((pool) => {
     if ((await db.$count(users, eq(users.email, email))) > 0) {
       throw new StartupError(`--admin-email: a user with email ${email} already exists`);
     }
+    await assertTimeZoneKnown(db, options['time-zone']);
     const companyId = await insertStarterCompany(db, options);
     const userId = randomUUID();
     await db

@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { AdminFormScreen } from '@/components/admin/AdminFormScreen';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { StackHeader } from '@/components/ui/Headers';
-import { Screen } from '@/components/ui/Screen';
 import { MissingUserScreen } from '@/components/users/MissingUserScreen';
 import { IdentityFields, RoleFields } from '@/components/users/UserFields';
 import { useSession } from '@/hooks/session/useSession';
@@ -28,6 +26,7 @@ function UserEditor({ user }: { user: User }): ReactNode {
     .find((item) => item.failure && item.payload.userId === user.id);
   const draftKey = `userProfile.${user.id}`;
   const form = useUserForm(user.id, draftKey, refusedEdit?.payload.profile ?? user);
+  const [hasRestoredDraft, setHasRestoredDraft] = useState(drafts.read(draftKey) !== undefined);
   const role = useWatch({ control: form.control, name: 'role' });
   const isRoleFixed = isLastAdmin(user.id, useRecordList('users'));
   const releaseNotice = useDriverReleaseNotice(user.id);
@@ -42,10 +41,19 @@ function UserEditor({ user }: { user: User }): ReactNode {
     }),
   );
 
+  function discardDraft(): void {
+    form.reset(user);
+    setHasRestoredDraft(false);
+    void drafts.remove(draftKey);
+  }
+
   return (
-    <Screen
-      header={<StackHeader title="Edit user" subtitle={user.name} />}
-      footer={<Button icon="checkmark" label="Save user" onPress={saveProfile} />}
+    <AdminFormScreen
+      title="Edit user"
+      saveLabel="Save user"
+      saveForm={saveProfile}
+      discardDraft={hasRestoredDraft ? discardDraft : null}
+      refusalCode={refusedEdit?.failure?.code}
     >
       <IdentityFields form={form} />
       {isRoleFixed ? (
@@ -66,7 +74,7 @@ function UserEditor({ user }: { user: User }): ReactNode {
           message={releaseNotice}
         />
       )}
-    </Screen>
+    </AdminFormScreen>
   );
 }
 

@@ -14,7 +14,9 @@ import { ProfileCard } from '@/components/users/ProfileCard';
 import { RestoreUserButton } from '@/components/users/RestoreUserButton';
 import { useSession } from '@/hooks/session/useSession';
 import { useRecord } from '@/hooks/sync/useRecords';
+import { useUnsyncedItems } from '@/hooks/sync/useSyncStatus';
 import type { User } from '@/services/api/generated/api.schemas';
+import { hasEntity } from '@/services/sync/outboxItem';
 
 function MainAction({ user }: { user: User }): ReactNode {
   const { userId } = useSession();
@@ -27,12 +29,15 @@ function MainAction({ user }: { user: User }): ReactNode {
 }
 
 function AccessBanner({ user }: { user: User }): ReactNode {
+  const isArchivalQueued = useUnsyncedItems().some(
+    (item) => hasEntity(item, 'userArchival') && item.payload.userId === user.id,
+  );
   if (user.archivedAt) {
     return (
       <Banner
         tone="neutral"
         icon="archive-outline"
-        title="They can't sign in"
+        title={isArchivalQueued ? 'Their access ends when this syncs' : "They can't sign in"}
         message="Restoring them lets them sign in and upload anything left on their phone."
       />
     );

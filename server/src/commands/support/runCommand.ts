@@ -4,6 +4,7 @@ import { pino } from 'pino';
 import { loadEnvironment, parseDatabaseUrl, StartupError } from '../../config.ts';
 import { createDatabasePool, type DatabasePool } from '../../db/client.ts';
 import { assertDatabaseReachable, runEntryPoint } from '../../entryPoint.ts';
+import { ApiError } from '../../http/errors.ts';
 
 const UNDEFINED_TABLE = '42P01';
 
@@ -20,6 +21,7 @@ export function runCommand(command: (db: DatabasePool) => Promise<string[]>): Pr
       await assertDatabaseReachable(db);
       console.log((await command(db)).join('\n'));
     } catch (error) {
+      if (error instanceof ApiError) throw new StartupError(error.message);
       if (!isUndefinedTableError(error)) throw error;
       throw new StartupError('The database is not migrated. Run npm run migrate first');
     } finally {

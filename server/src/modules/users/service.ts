@@ -2,6 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { matchRecord } from '../../db/companyRecords.ts';
 import { jobs, shifts, unfinishedJobCondition, users } from '../../db/schema/index.ts';
 import { isLastAdmin } from '../../domain/accounts.ts';
+import { canSetDriver } from '../../domain/jobPlans.ts';
 import { ApiError } from '../../http/errors.ts';
 import { revokeAccess } from '../auth/revocation.ts';
 import { updateJob } from '../jobs/versions.ts';
@@ -33,7 +34,7 @@ async function assertNotLastAdmin({ db, companyId }: Mutation, userId: string): 
   }
 }
 
-/** Ends a departing driver's shift, and unassigns their unfinished jobs in run order. */
+/** Ends a departing driver's shift and unassigns their jobs. A started job awaits reassignment. */
 async function releaseDriver(mutation: Mutation, driverId: string): Promise<void> {
   const { db, companyId } = mutation;
   const openShift = await db.query.shifts.findFirst({
@@ -51,7 +52,8 @@ async function releaseDriver(mutation: Mutation, driverId: string): Promise<void
     .where(and(eq(jobs.companyId, companyId), eq(jobs.driverId, driverId), unfinishedJobCondition))
     .orderBy(jobs.runOrder);
   for (const { id } of runJobs) {
-    await updateJob(mutation, await loadVisibleRecord(mutation, 'jobs', id), { driverId: null });
+    const job = await loadVisibleRecord(mutation, 'jobs', id);
+    if (canSetDriver(job, null)) await updateJob(mutation, job, { driverId: null });
   }
 }
 
