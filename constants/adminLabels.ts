@@ -65,7 +65,7 @@ export const CHECKLIST_TYPE_LABELS: Record<ChecklistType, { label: string; usage
 };
 
 export const CHECKLIST_ITEM_KIND_LABELS: Record<ChecklistItemKind, string> = {
-  bool: 'Yes or no',
+  bool: 'Yes/no',
   number: 'Number',
   text: 'Text',
   photo: 'Photo',

@@ -8,6 +8,11 @@ import type {
 } from '@/services/api/generated/api.schemas';
 import { formatCount, formatNumber, joinDetails } from './textFormat';
 
+/** Example: "GML 42,500 kg", with spaces that do not wrap. */
+export function formatLabelledKg(label: string, massKg: number): string {
+  return `${label} ${formatKg(massKg)}`.replace(/ /g, '\u00a0');
+}
+
 /** Example: "33.86° S, 151.2° E". The hemispheres reveal a lost minus sign. */
 export function formatCentre({ lat, lng }: Pick<LocationDetails, 'lat' | 'lng'>): string {
   if (lat === null || lng === null) return 'No coordinates';
@@ -15,7 +20,7 @@ export function formatCentre({ lat, lng }: Pick<LocationDetails, 'lat' | 'lng'>)
 }
 
 export function describeVehicle({ configuration, gmlKg }: VehicleDetails): string {
-  return joinDetails(configuration, `GML ${formatKg(gmlKg)}`);
+  return joinDetails(configuration, formatLabelledKg('GML', gmlKg));
 }
 
 export function describeLocation({ address, lat, radiusM }: LocationDetails): string {

@@ -1,6 +1,5 @@
 import { INPUT_PROBLEM_MESSAGES } from '@/constants/adminLabels';
 import { MAX_IMPORT_ROWS } from '@/server/src/domain/limits';
-import { formatKg } from '@/server/src/domain/mass';
 import type {
   ImportCellProblem,
   ImportFileProblem,
@@ -8,7 +7,7 @@ import type {
   LocationDetails,
   VehicleDetails,
 } from '@/services/api/generated/api.schemas';
-import { describeLocation, describeVehicle, formatCentre } from './adminFormat';
+import { describeLocation, describeVehicle, formatCentre, formatLabelledKg } from './adminFormat';
 import { formatCount, formatNumber, joinDetails, joinWithAnd } from './textFormat';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -49,8 +48,9 @@ export function describeImportedValues(details: VehicleDetails | LocationDetails
   const { cmlKg, cmlEnrolled, tareKg, axleGroups } = details;
   return joinDetails(
     describeVehicle(details),
-    `CML ${formatKg(cmlKg)}${cmlEnrolled ? ', enrolled' : ''}`,
-    tareKg !== null && `tare ${formatKg(tareKg)}`,
+    formatLabelledKg('CML', cmlKg),
+    cmlEnrolled && 'Enrolled',
+    tareKg !== null && formatLabelledKg('Tare', tareKg),
     axleGroups.length > 0 && formatCount(axleGroups.length, 'axle group'),
   );
 }

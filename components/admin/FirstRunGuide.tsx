@@ -49,7 +49,7 @@ const SETUP_STEPS: SetupStep[] = [
   {
     icon: 'cube-outline',
     title: 'Job',
-    detail: "It goes straight to the driver's phone",
+    detail: "Sent to the driver's phone",
     actionLabel: 'Create your first job',
     href: '/allocator/jobs/create',
     isDone: ({ jobs }) => Object.keys(jobs).length > 0,

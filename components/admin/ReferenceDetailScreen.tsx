@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { REFERENCE_LABELS } from '@/constants/adminLabels';
 import { getRecordName } from '@/server/src/domain/referenceData';
-import { buildEditHref } from '@/services/admin/refusedSaves';
+import { buildEditHref } from '@/utils/adminNavigation';
 import { capitaliseFirstLetter } from '@/utils/textFormat';
 import { ArchiveButton, type ArchiveButtonProps } from './ArchiveButton';
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -39,6 +39,23 @@ export interface AdminFormActions {
   refusalCode: ErrorCode | undefined;
 }
 
+/** react-hook-form revalidates only the edited field, but editing the GML can fix the CML's error. */
+function useFormRevalidation<Values extends FieldValues, Output>({
+  subscribe,
+  trigger,
+  formState: { isSubmitted },
+}: UseFormReturn<Values, unknown, Output>): void {
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => {
+        if (type === 'change') void trigger();
+      },
+    });
+  }, [isSubmitted, subscribe, trigger]);
+}
+
 /**
  * A form that saves one record through the outbox. It opens with the draft, else with the values of
  * a refused save, else with `storedValues`. Saving replaces the refused save.
@@ -61,6 +78,7 @@ export function useAdminForm<Entity extends AdminSaveEntity, Values extends Fiel
     resolver: zodResolver(schema),
   });
   useDraftAutosave(draftKey, form);
+  useFormRevalidation(form);
 
   async function saveDetails(details: OutboxPayloads[Entity]['details']): Promise<void> {
     await outbox.enqueue(entity, {

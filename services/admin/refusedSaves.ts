@@ -1,7 +1,6 @@
-import { REFERENCE_LABELS } from '@/constants/adminLabels';
-import type { ReferenceType } from '@/server/src/domain/referenceData';
 import type { AdminSaveEntity } from '@/services/sync/operations/admin';
 import { hasEntity, type OutboxItem } from '@/services/sync/outboxItem';
+import { buildEditHref } from '@/utils/adminNavigation';
 
 /** Returns the record's refused save followed by the later saves that it holds back, if any. */
 export function listRefusedSaves<Entity extends AdminSaveEntity>(
@@ -13,10 +12,6 @@ export function listRefusedSaves<Entity extends AdminSaveEntity>(
     .filter((item) => hasEntity(item, entity))
     .filter((item) => item.payload.recordId === recordId);
   return saves[0]?.failure ? saves : [];
-}
-
-export function buildEditHref(entityType: ReferenceType, recordId: string): string {
-  return `${REFERENCE_LABELS[entityType].listPath}/${recordId}/edit`;
 }
 
 /** Returns the form that reopens a refused save, or null for an item that is not an admin's save. */

@@ -32,7 +32,7 @@ export function ImportGuide({ importType }: { importType: ImportType }): ReactNo
   return (
     <>
       <Text variant="bodyLarge" color="muted">
-        {`Save your spreadsheet as CSV UTF-8, with up to ${formatNumber(MAX_IMPORT_ROWS)} rows. You see every row before anything is added, and ${importType} you already have stay as they are.`}
+        {`Save your spreadsheet as CSV UTF-8, with up to ${formatNumber(MAX_IMPORT_ROWS)} rows. You see every row before it is added. The ${importType} you have don't change.`}
       </Text>
       <Card>
         <ItemRow
@@ -41,7 +41,7 @@ export function ImportGuide({ importType }: { importType: ImportType }): ReactNo
           detail="In any order. Others are left out."
         />
         {columns.map(({ key, heading, isRequired }) => (
-          <Column key={key} gap="sm">
+          <Column key={key} accessible tabIndex={0} gap="sm">
             <Divider />
             <Row>
               <Column grow gap="none">

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { FigureTile } from '@/components/ui/FigureTile';
 import { Column, Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import type { ImportPreview, ImportRow } from '@/services/api/generated/api.schemas';
 import { formatCount, formatNumber, joinWithAnd } from '@/utils/textFormat';
 import { ImportRowCard } from './ImportRowCard';
-import { StyleSheet } from 'react-native';
-import { spacing } from '@/constants/theme';
 
 function hasProblem({ status }: ImportRow): boolean {
   return status === 'invalid' || status === 'misaligned' || status === 'repeated';
@@ -55,6 +55,8 @@ export function ImportPreviewList({ preview }: { preview: ImportPreview }): Reac
 
   return (
     <List
+      // The rows are not controls, so a hardware keyboard needs the list itself to take focus.
+      tabIndex={0}
       data={[...problemRows, ...validRows].map((row) => ({ id: String(row.rowNumber), row }))}
       renderItem={({ item }) => <ImportRowCard row={item.row} />}
       ListHeaderComponent={summary}

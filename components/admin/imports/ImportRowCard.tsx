@@ -25,7 +25,9 @@ export function ImportRowCard({ row }: { row: ImportRow }): ReactNode {
         </Text>
         <Badge {...STATUS_BADGES[row.status]} />
       </Row>
-      {row.details && <Text color="muted">{describeImportedValues(row.details)}</Text>}
+      {row.status === 'new' && row.details && (
+        <Text color="muted">{describeImportedValues(row.details)}</Text>
+      )}
       {listRowProblems(row).map((message) => (
         <Text key={message} color="dangerText">
           {message}

@@ -47,13 +47,13 @@ function getRecordIds({ recordId }: { recordId: string }): { writes: string[] } 
 
 function describeChange(
   entityType: ReferenceType,
-  outcome: string,
+  titleSuffix: string,
   record: NamedRecord | undefined,
 ): OutboxItemDescription {
   const { icon, noun } = REFERENCE_LABELS[entityType];
   return {
     icon,
-    title: capitaliseFirstLetter(`${noun} ${outcome}`),
+    title: capitaliseFirstLetter(`${noun} ${titleSuffix}`),
     detail: record && getRecordName(record),
   };
 }
@@ -75,7 +75,7 @@ const vehicleSave: OutboxOperation<RecordSave<VehicleDetails>> = {
     vehicles: [{ id: recordId, archivedAt: null, faults: [], ...vehicles[recordId], ...details }],
   }),
   getRecordIds,
-  describe: ({ details }) => describeChange('vehicles', 'saved', details),
+  describe: ({ details }) => describeChange('vehicles', 'details', details),
 };
 
 const locationSave: OutboxOperation<RecordSave<LocationDetails>> = {
@@ -86,7 +86,7 @@ const locationSave: OutboxOperation<RecordSave<LocationDetails>> = {
     locations: [{ id: recordId, archivedAt: null, ...locations[recordId], ...details }],
   }),
   getRecordIds,
-  describe: ({ details }) => describeChange('locations', 'saved', details),
+  describe: ({ details }) => describeChange('locations', 'details', details),
 };
 
 const projectSave: OutboxOperation<RecordSave<ProjectDetails>> = {
@@ -96,7 +96,7 @@ const projectSave: OutboxOperation<RecordSave<ProjectDetails>> = {
     projects: [{ id: recordId, archivedAt: null, ...projects[recordId], ...details }],
   }),
   getRecordIds,
-  describe: ({ details }) => describeChange('projects', 'saved', details),
+  describe: ({ details }) => describeChange('projects', 'details', details),
 };
 
 const templateSave: OutboxOperation<RecordSave<TemplateDetails>> = {
@@ -110,7 +110,7 @@ const templateSave: OutboxOperation<RecordSave<TemplateDetails>> = {
     return { checklistTemplates: [template, ...replacedTemplates] };
   },
   getRecordIds,
-  describe: ({ details }) => describeChange('checklistTemplates', 'saved', details),
+  describe: ({ details }) => describeChange('checklistTemplates', 'details', details),
 };
 
 const archiveChange: OutboxOperation<ArchiveChange> = {
@@ -141,7 +141,7 @@ const companySettingsSave: OutboxOperation<RecordSave<CompanySettings>> = {
     writes: [recordId],
     reads: details.defaultRequirements.checklistTemplateIds,
   }),
-  describe: () => ({ icon: 'business-outline', title: 'Company settings saved' }),
+  describe: () => ({ icon: 'business-outline', title: 'Company settings' }),
 };
 
 export const adminOperations = {

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MissingRecordScreen } from '@/components/admin/MissingRecordScreen';
 import { ReferenceDetailScreen } from '@/components/admin/ReferenceDetailScreen';
@@ -12,6 +12,7 @@ import { CHECKLIST_TYPE_LABELS } from '@/constants/adminLabels';
 import { useRecord, useRecordList } from '@/hooks/sync/useRecords';
 import { canArchiveTemplate, listReplacedTemplates } from '@/server/src/domain/checklistTemplates';
 import { describeExpectedAnswer } from '@/utils/adminFormat';
+import { buildEditHref } from '@/utils/adminNavigation';
 import { joinDetails } from '@/utils/textFormat';
 
 export default function TemplateRoute(): ReactNode {
@@ -43,7 +44,11 @@ export default function TemplateRoute(): ReactNode {
         />
       )}
       {template.items.map((item, index) => (
-        <Card key={item.id} padding="md">
+        <Card
+          key={item.id}
+          padding="md"
+          onPress={() => router.push(buildEditHref('checklistTemplates', id))}
+        >
           <Row>
             <Tile text={String(index + 1)} />
             <Column grow gap="xxs">

@@ -6,7 +6,7 @@ import { ReferenceDetailScreen } from '@/components/admin/ReferenceDetailScreen'
 import { OwnerDocuments } from '@/components/documents/OwnerDocuments';
 import { Banner } from '@/components/ui/Banner';
 import { useRecord } from '@/hooks/sync/useRecords';
-import { buildEditHref } from '@/services/admin/refusedSaves';
+import { buildEditHref } from '@/utils/adminNavigation';
 
 export default function LocationRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
