@@ -16,7 +16,7 @@ import type { DemoJob } from './jobs.ts';
 import { recordDemoMass } from './massRecords.ts';
 import { buildPassedChecklist, type DemoShift } from './shifts.ts';
 
-export interface DemoLoad extends DemoJob {
+interface DemoLoad extends DemoJob {
   /** Unique per load. Varies its docket number, quantity, timing and photos. */
   serial: number;
   isShort: boolean;

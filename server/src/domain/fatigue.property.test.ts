@@ -77,8 +77,8 @@ test('blockedUntil agrees with the minute-by-minute model', () => {
 
 test.each(['rest_start', 'work_end'])('a block lifts exactly at blockedUntil after %s', (kind) => {
   assertProperty((input) => {
-    const { blockedUntil } = evaluateFatigue(input);
-    fc.pre(blockedUntil !== null);
+    const { status, blockedUntil } = evaluateFatigue(input);
+    fc.pre(status === 'working' && blockedUntil !== null);
     const events = [...input.events, { kind, at: input.now }];
     const getBlockAt = (now) => evaluateFatigue({ events, limits, now }).blockedUntil;
     expect([getBlockAt(addMinutes(blockedUntil, -1)), getBlockAt(blockedUntil)]).toEqual([

@@ -60,7 +60,7 @@ export interface FatigueEvaluation {
   totals: PeriodTotal[];
 }
 
-export interface FatigueBreach extends Pick<RestDeadline, 'limit' | 'cause'> {
+interface FatigueBreach extends Pick<RestDeadline, 'limit' | 'cause'> {
   /** When the rest was due. */
   startAt: string;
   /** When the driver stopped, or `now`. */
@@ -115,18 +115,26 @@ export function evaluateFatigue({ events, limits, now }: FatigueInput): FatigueE
   };
 }
 
-/** Returns one breach per limit for each work interval that continued past that limit's deadline. */
-export function findFatigueBreaches({ events, limits, now }: FatigueInput): FatigueBreach[] {
-  return buildWorkIntervals(events, now).flatMap(({ startMs, endMs }, index, intervals) => {
-    const deadlines = listRestDeadlines(intervals.slice(0, index + 1), limits, startMs);
-    return deadlines
-      .filter(({ dueMs }) => dueMs < endMs)
-      .filter((deadline) => deadline === deadlines.find(({ limit }) => limit === deadline.limit))
-      .map(({ limit, cause, dueMs }) => ({
-        limit,
-        cause,
-        startAt: formatInstant(dueMs),
-        endAt: formatInstant(endMs),
-      }));
+function findLimitBreaches(intervals: Interval[], limit: FatigueLimit): FatigueBreach[] {
+  const periodMs = limit.periodMinutes * MS_PER_MINUTE;
+  const recentIntervals: Interval[] = [];
+  return intervals.flatMap((interval) => {
+    recentIntervals.push(interval);
+    // One interval from before the period is kept, because it bounds the rest that follows it.
+    while ((recentIntervals[1]?.endMs ?? Infinity) < interval.startMs - periodMs) {
+      recentIntervals.shift();
+    }
+    const [deadline] = listRestDeadlines(recentIntervals, [limit], interval.startMs);
+    if (!deadline || deadline.dueMs >= interval.endMs) return [];
+    const { cause, dueMs } = deadline;
+    return { limit, cause, startAt: formatInstant(dueMs), endAt: formatInstant(interval.endMs) };
   });
+}
+
+/** Returns, oldest first, one breach per limit for each work interval that passed its deadline. */
+export function findFatigueBreaches({ events, limits, now }: FatigueInput): FatigueBreach[] {
+  const intervals = buildWorkIntervals(events, now);
+  return limits
+    .flatMap((limit) => findLimitBreaches(intervals, limit))
+    .sort((first, second) => first.startAt.localeCompare(second.startAt));
 }

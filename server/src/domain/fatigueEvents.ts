@@ -16,7 +16,7 @@ export interface ShiftEvent extends WorkEvent {
 const TIE_ORDER: FatigueEventKind[] = ['work_start', 'rest_end', 'rest_start', 'work_end'];
 
 /** A rest event outside a shift changes nothing. */
-export function getNextWorkStatus(status: WorkStatus, { kind }: WorkEvent): WorkStatus {
+function getNextWorkStatus(status: WorkStatus, { kind }: WorkEvent): WorkStatus {
   if (kind === 'work_start') return 'working';
   if (kind === 'work_end' || status === 'off_shift') return 'off_shift';
   return kind === 'rest_start' ? 'resting' : 'working';
