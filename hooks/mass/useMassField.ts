@@ -50,7 +50,8 @@ export function useMassField(
       // An iOS number pad has no return key, so React Native shows this one in a bar above it.
       returnKeyType: hasNextField ? 'next' : 'done',
       submitBehavior: 'submit',
-      selectTextOnFocus: true,
+      // Selection follows focus with a delay, and could take an empty field's first digit.
+      selectTextOnFocus: inputState !== 'editing' && field.value !== '',
       onChangeText: changeText,
       onSubmitEditing: focusNextField,
       onFocus: () => setInputState('focused'),
