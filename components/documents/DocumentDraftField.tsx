@@ -25,6 +25,7 @@ export function DocumentDraftField({
 }: DocumentDraftFieldProps): ReactNode {
   const [openDraft, setOpenDraft] = useState<DocumentDraft | null>(null);
   const { pickDocument, errorMessage } = useDocumentPicker((draft) => onChange([...value, draft]));
+  const shownError = errorMessage ?? error;
 
   return (
     <Column>
@@ -49,10 +50,12 @@ export function DocumentDraftField({
             label="Choose a file"
             onPress={pickDocument}
           />
-          <FieldError message={errorMessage ?? error} />
-          <Text variant="caption" color="muted">
-            {DOCUMENT_FILE_HINT}
-          </Text>
+          <FieldError message={shownError} />
+          {!shownError && (
+            <Text variant="caption" color="muted">
+              {DOCUMENT_FILE_HINT}
+            </Text>
+          )}
         </Column>
       )}
       {openDraft && <DocumentViewer document={openDraft} onClose={() => setOpenDraft(null)} />}

@@ -36,7 +36,8 @@ export function DocumentOwnerCard({ control }: { control: Control<DocumentForm> 
         onChange={chooseOwnerType}
       />
       <SelectField
-        {...DOCUMENT_OWNER_LABELS[ownerType]}
+        icon={DOCUMENT_OWNER_LABELS[ownerType].icon}
+        label={`Which ${DOCUMENT_OWNER_LABELS[ownerType].label.toLowerCase()}`}
         ref={ref}
         options={ownerOptions}
         value={ownerId}

@@ -85,12 +85,14 @@ export function MessageList({ ref, driverId, emptyMessage }: MessageListProps): 
       ListFooterComponent={olderButton}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  list: { marginTop: spacing.sm },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   row: { paddingTop: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Banner } from '@/components/ui/Banner';
 import { ListToolbar } from '@/components/ui/List';
@@ -20,13 +20,15 @@ interface MessageThreadProps {
 export function MessageThread({ driver, emptyMessage }: MessageThreadProps): ReactNode {
   const listRef = useRef<FlatList<Message>>(null);
   const canSend = canReceiveMessages(driver);
+  // Above the keyboard, a small phone has no room for both banners and messages.
+  const showsBanners = !useKeyboardState((state) => state.isVisible);
   useThreadVisibility(driver.id);
 
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.thread}>
       <ListToolbar>
-        <SyncBanner />
-        <NotificationNotice />
+        {showsBanners && <SyncBanner />}
+        {showsBanners && <NotificationNotice />}
         {!canSend && (
           <Banner
             tone="neutral"

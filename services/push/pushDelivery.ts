@@ -8,7 +8,8 @@ function announceMessage(session: Session, message: PushMessage): void {
   const { threadDriverId } = session.openThreadStore.getState();
   const isOnScreen =
     threadDriverId !== null && message.id === buildThreadNotificationId(threadDriverId);
-  if (!isOnScreen) void session.services.notifications.post(message);
+  // The system may refuse a notification. The record has synced regardless, and its badge shows.
+  if (!isOnScreen) session.services.notifications.post(message).catch(() => undefined);
   if (message.spokenText) speakText(session, message.spokenText);
 }
 

@@ -44,9 +44,9 @@ export function drawTrafficPlan(): string {
       <path d="M170 850 V270 H630 V850" stroke="#FFF" stroke-width="6" stroke-dasharray="26 20"/>
       <path d="M146 600 L170 566 L194 600 M380 246 L414 270 L380 294 M606 566 L630 600 L654 566" stroke="#0D3150" stroke-width="10"/>
     </g>
-    <rect x="290" y="350" width="280" height="190" fill="#FEF0CB" stroke="#F59E0B" stroke-width="4"/>
-    <text x="318" y="435" font-weight="bold">East pad: tip here</text>
-    <text x="318" y="478" fill="#991B1B">Power lines above</text>
+    <rect x="236" y="350" width="334" height="190" fill="#FEF0CB" stroke="#F59E0B" stroke-width="4"/>
+    <text x="403" y="435" text-anchor="middle" font-weight="bold">East pad: tip here</text>
+    <text x="403" y="478" text-anchor="middle" fill="#991B1B">Power lines above</text>
     <text x="225" y="850" font-weight="bold">In: gate 2</text>
     <text x="420" y="790" font-weight="bold">Out: gate 3</text>
     <text x="130" y="185">One way, 10 km/h. Spotter on UHF 14.</text>
