@@ -8,10 +8,10 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/server/(node_modules|dist|media)/'],
   transformIgnorePatterns,
   // renderRouter calls jest.useFakeTimers(), but an app that talks to a real server needs real ones.
+  // hrtime is left to be faked, because with nothing left Jest fakes everything.
   fakeTimers: {
     doNotFake: [
       'Date',
-      'hrtime',
       'performance',
       'nextTick',
       'queueMicrotask',

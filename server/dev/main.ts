@@ -15,7 +15,7 @@ const DEV_DEFAULTS = {
 await runEntryPoint(async () => {
   const config = parseConfig({ ...DEV_DEFAULTS, ...loadEnvironment() });
   await prepareDatabase(config.DATABASE_URL);
-  const dependencies = createDependencies(config);
+  const dependencies = await createDependencies(config);
   await seedDemoCompany(dependencies);
   const server = await startServer(dependencies);
   startDemoPositionUpdates(dependencies);

@@ -19,6 +19,9 @@ const configSchema = z.object({
     .max(65535)
     .default(3000),
   MEDIA_DIRECTORY: z.string().default(fileURLToPath(new URL('../media', import.meta.url))),
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ENDPOINT: z.url('Set S3_ENDPOINT to the URL of the S3-compatible store').optional(),
   TRUSTED_PROXY_COUNT: z.coerce
     .number('Set TRUSTED_PROXY_COUNT to the number of reverse proxies in front of the server')
     .int()

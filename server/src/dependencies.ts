@@ -20,14 +20,17 @@ export interface Dependencies {
 
 const systemClock: Clock = { now: () => new Date() };
 
-export function createDependencies(config: Config, clock: Clock = systemClock): Dependencies {
+export async function createDependencies(
+  config: Config,
+  clock: Clock = systemClock,
+): Promise<Dependencies> {
   const logger = pino({ level: config.LOG_LEVEL });
   return {
     config,
     db: createDatabasePool(config.DATABASE_URL, logger),
     clock,
     logger,
-    mediaDisk: createMediaDisk(config),
+    mediaDisk: await createMediaDisk(config),
     accessTokens: createAccessTokens(config.TOKEN_SECRET, clock),
   };
 }

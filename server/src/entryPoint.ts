@@ -1,5 +1,5 @@
 import { StartupError } from './config.ts';
-import type { DatabasePool } from './db/client.ts';
+import { hasPendingMigrations, type DatabasePool } from './db/client.ts';
 
 /** Runs an entry point, and reports a StartupError as one line with exit code 1. */
 export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
@@ -26,5 +26,11 @@ export async function assertDatabaseReachable(db: DatabasePool): Promise<void> {
     await db.$client.query('select 1');
   } catch (error) {
     throw createConnectionError(error);
+  }
+}
+
+export async function assertDatabaseMigrated(db: DatabasePool): Promise<void> {
+  if (await hasPendingMigrations(db)) {
+    throw new StartupError('The database has pending migrations. Run npm run migrate');
   }
 }

@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
-import { serve, type ServerType } from '@hono/node-server';
+import { serve } from '@hono/node-server';
 import { WebSocketServer } from 'ws';
 import { createApp } from './app.ts';
 import type { Dependencies } from './dependencies.ts';
@@ -8,9 +8,12 @@ import { MAX_CLIENT_FRAME_BYTES } from './domain/limits.ts';
 import { listenForChanges } from './modules/live/changeNotifications.ts';
 import { LiveHub } from './modules/live/hub.ts';
 import { createLiveRoutes } from './modules/live/routes.ts';
+import { StartupError } from './config.ts';
+import type { Server } from 'node:http';
 
 /** Longer than the app's position interval and a proxy's idle timeout, so connections are reused. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+const SHUTDOWN_GRACE_MS = 5000;
 
 export interface RunningServer {
   port: number;
@@ -30,9 +33,12 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
     websocket: { server: socketServer },
   };
 
-  let httpServer: ServerType;
+  let httpServer: Server;
   const address = await new Promise<AddressInfo>((resolve, reject) => {
-    httpServer = serve(options, resolve).once('error', reject);
+    httpServer = serve(options, resolve) as Server;
+    httpServer.once('error', (error) =>
+      reject(new StartupError(`Cannot listen on PORT ${options.port} (${error.message})`)),
+    );
   });
 
   return {
@@ -40,7 +46,13 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
     async close() {
       hub.close();
       await stopListening();
+      // A phone that has lost its signal neither answers a close frame nor finishes an upload.
+      const graceTimer = setTimeout(() => {
+        for (const socket of socketServer.clients) socket.terminate();
+        httpServer.closeAllConnections();
+      }, SHUTDOWN_GRACE_MS);
       await promisify(httpServer.close.bind(httpServer))();
+      clearTimeout(graceTimer);
       await dependencies.db.$client.end();
     },
   };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import {
   advanceJob,
   buildProof,
@@ -28,6 +28,21 @@ describe('POST /media', () => {
     await uploadMedia(driver, PNG_CONTENT, { id });
     const replay = await uploadMedia(driver, Buffer.concat([PNG_CONTENT, PNG_CONTENT]), { id });
     expect((await driver.get(replay.body.url)).body).toEqual(PNG_CONTENT);
+  });
+
+  test('stores a retried upload after a full disk gave a retryable error', async ({
+    server,
+    driver,
+  }) => {
+    const id = randomUUID();
+    vi.spyOn(server.logger, 'error').mockReturnValueOnce();
+    vi.spyOn(server.mediaDisk, 'put').mockRejectedValueOnce(
+      new Error('ENOSPC: no space left on device'),
+    );
+    expect((await uploadMedia(driver, PNG_CONTENT, { id })).status).toBeGreaterThanOrEqual(500);
+
+    const retry = await uploadMedia(driver, PNG_CONTENT, { id });
+    expect((await driver.get(retry.body.url)).body).toEqual(PNG_CONTENT);
   });
 
   test('refuses content that is not an image', async ({ driver }) => {

@@ -4,12 +4,14 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import * as schema from './schema/index.ts';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 /** A connection pool or an open transaction. */
 export type Database = NodePgDatabase<typeof schema>;
 export type DatabasePool = Database & { $client: pg.Pool };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { schema, casing: 'snake_case' } as const;
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 export function createDatabasePool(databaseUrl: string, logger: Logger): DatabasePool {
@@ -23,9 +25,37 @@ export function createDatabasePool(databaseUrl: string, logger: Logger): Databas
   };
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle({ client: pool, schema, casing: 'snake_case' });
+  return drizzle({ client: pool, ...DRIZZLE_OPTIONS });
+}
+
+const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+
+/** drizzle's own pool transaction leaks its connection when BEGIN fails, as it does in an outage. */
+export async function runTransaction<Result>(
+  pool: DatabasePool,
+  run: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.$client.connect();
+  const db = databasesByClient.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
+  databasesByClient.set(client, db);
+  try {
+    return await db.transaction(() => run(db));
+  } finally {
+    client.release();
+  }
 }
 
 export async function migrateDatabase(db: Database): Promise<void> {
   await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+}
+
+export async function hasPendingMigrations(db: Database): Promise<boolean> {
+  const journal = await db.execute(
+    "select from pg_tables where tablename = '__drizzle_migrations'",
+  );
+  if (journal.rows.length === 0) return true;
+  const applied = await db.execute('select from drizzle.__drizzle_migrations');
+  return (
+    applied.rows.length < readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).length
+  );
 }

@@ -8,7 +8,9 @@ const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 function createBodyLimit(limitBytes: number, overheadBytes = 0): MiddlewareHandler {
   return bodyLimit({
     maxSize: limitBytes + overheadBytes,
-    onError: () => {
+    onError: (c) => {
+      // The rest of the body is never read, so the connection cannot carry another request.
+      c.header('Connection', 'close');
       throw new ApiError('payload_too_large', `Request body must be at most ${limitBytes} bytes`);
     },
   });

@@ -17,16 +17,16 @@ function convertDatabaseError({ code, detail, message }: pg.DatabaseError): ApiE
   return null;
 }
 
-/** Returns null for an error that the request did not cause. */
+/** Returns null for an unexpected error. */
 function convertToApiError(error: Error): ApiError | null {
   if (error instanceof ApiError) return error;
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError('invalid_request', error.message);
   }
-  if (error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError) {
-    return convertDatabaseError(error.cause);
-  }
-  return null;
+  if (!(error instanceof DrizzleQueryError)) return null;
+  return error.cause instanceof pg.DatabaseError
+    ? convertDatabaseError(error.cause)
+    : new ApiError('unavailable', 'The database is unreachable');
 }
 
 export function handleError(error: Error, c: Context<AppEnv>): Response {

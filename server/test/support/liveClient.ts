@@ -11,6 +11,7 @@ export async function openLiveSocket(serverUrl) {
   onTestFinished(() => socket.close());
   await once(socket, 'open');
   return {
+    socket,
     messages,
     closed,
     send: (message) => socket.send(JSON.stringify(message)),

@@ -25,7 +25,7 @@ export async function startTestServer(databaseUrl, environment = {}) {
     LOG_LEVEL: 'error',
     ...environment,
   });
-  const dependencies = createDependencies(config, createTestClock());
+  const dependencies = await createDependencies(config, createTestClock());
   const server = await startServer(dependencies);
   return {
     ...dependencies,

@@ -17,7 +17,8 @@ async function findSeriousViolations(page) {
 /** The dev entry in a browser context of its own, with the actions of a person holding it. */
 export async function createPhone(browser, apiUrl, testInfo) {
   const context = await browser.newContext();
-  await context.addInitScript((url) => localStorage.setItem('dev.apiUrl', url), apiUrl);
+  // The script also runs in Chromium's PDF frame, which has no localStorage.
+  await context.addInitScript((url) => localStorage?.setItem('dev.apiUrl', url), apiUrl);
   // Detaches Metro's sockets, so that neither a saved file nor going offline reloads the page.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
   const page = await context.newPage();

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Database } from '../../db/client.ts';
+import { runTransaction, type Database, type DatabasePool } from '../../db/client.ts';
 import { changes, syncCounters } from '../../db/schema/index.ts';
 import type { EntityType } from '../../domain/sync.ts';
 import { notifyChanges } from '../live/changeNotifications.ts';
@@ -57,11 +57,11 @@ async function appendChanges(
  * skips a change. It also serialises the company's writes: do no hashing or file I/O in `write`.
  */
 export function runCompanyTransaction(
-  pool: Database,
+  pool: DatabasePool,
   companyId: string,
   write: (transaction: CompanyTransaction) => Promise<void>,
 ): Promise<number> {
-  return pool.transaction(async (db) => {
+  return runTransaction(pool, async (db) => {
     const [counter] = await db
       .select({ sequenceNumber: syncCounters.sequenceNumber })
       .from(syncCounters)
