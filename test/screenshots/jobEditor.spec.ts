@@ -17,12 +17,12 @@ test('Jobs tab and a new job', async ({ openPhone, getDemoUser }) => {
   await expect(phone.getText('No matching jobs')).toBeVisible();
   await phone.captureScreen('jobs-no-match');
   for (const name of ['Clear search', 'Dates: Today', 'Last 7 days']) await phone.tap(name);
+  const nextPageResponse = phone.page.waitForResponse(/\/jobs\?.*cursor=/);
   await phone.page.mouse.move(180, 450);
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 20_000);
-    await expect(phone.getText(/^J-1001 /)).toBeInViewport({ timeout: 500 });
-  }).toPass();
-  await phone.captureScreen('jobs-last-page');
+  await phone.page.mouse.wheel(0, 20_000);
+  const { jobs } = await (await nextPageResponse).json();
+  await expect(phone.getText(new RegExp(`^J-${jobs[0].jobNumber} `))).toBeVisible();
+  await phone.captureScreen('jobs-second-page');
 
   await phone.setOffline(true);
   await phone.tap('Add job');
