@@ -17,7 +17,7 @@ import {
 } from './formFields';
 
 /** Holds the fields of every kind, so that changing the kind and back loses nothing. */
-export interface ItemForm extends Pick<ChecklistItem, 'id' | 'prompt' | 'kind' | 'critical'> {
+interface ItemForm extends Pick<ChecklistItem, 'id' | 'prompt' | 'kind' | 'critical'> {
   expectedValue: boolean;
   min: string;
   max: string;
