@@ -10,12 +10,7 @@ export function InviteReadyScreen({ user, link }: IssuedLink): ReactNode {
   return (
     <Screen
       header={<StackHeader title="Invite user" onClose={goBack} />}
-      footer={
-        <>
-          <ShareLinkButton user={user} link={link} />
-          <Button size="compact" variant="text" label="Done" onPress={goBack} />
-        </>
-      }
+      footer={<ShareLinkButton user={user} link={link} />}
     >
       <EmptyState
         animated
@@ -25,6 +20,7 @@ export function InviteReadyScreen({ user, link }: IssuedLink): ReactNode {
         message={`Share it with ${user.name} by text or email.`}
       />
       <LinkMessageCard user={user} link={link} />
+      <Button size="compact" variant="outline" label="Done" onPress={goBack} />
     </Screen>
   );
 }

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { setUserArchived } from '@/server/test/support/accountActions';
 import { getJob } from '@/server/test/support/apiActions';
 import { addDocument } from '@/server/test/support/documentActions';
+import { dropRequest, passRequest } from '../support/networkFaults';
 import { queuePod } from '../support/sessionActions';
 import { launchApp, submitSignIn } from '../support/testApp';
 import { setUpJob, signInThroughApi } from '../support/testCompany';
 import { getOutboxItems, getRecords, waitUntilSynced } from '../support/testRuntime';
-import { dropRequest, passRequest } from '../support/networkFaults';
 import { waitUntil } from '../support/waitUntil';
 
 /** Starts the app for a driver whose phone holds a proof of delivery that it cannot upload. */

@@ -8,6 +8,7 @@ import { LINK_LIFETIME_DAYS } from '../domain/accountLinks.ts';
 import { CHECKLIST_TYPES } from '../domain/checklists.ts';
 import { DEFAULT_JOB_REQUIREMENTS } from '../domain/jobs.ts';
 import { STARTER_TEMPLATES } from '../domain/starterTemplates.ts';
+import { assertDatabaseMigrated } from '../entryPoint.ts';
 import { dateSchema, nameSchema } from '../http/fieldSchemas.ts';
 import { assertTimeZoneKnown } from '../modules/admin/companySettings.ts';
 import { issueAccountLink } from '../modules/auth/accountLinks.ts';
@@ -55,25 +56,27 @@ async function insertStarterCompany(
   return companyId;
 }
 
-await runCommand((pool) => {
+await runCommand(async (pool) => {
   const options = parseOptions(optionsSchema, USAGE);
   const { 'admin-name': name, 'admin-email': email } = options;
+  await assertDatabaseMigrated(pool);
+  await assertTimeZoneKnown(pool, options['time-zone']);
+  if ((await pool.$count(users, eq(users.email, email))) > 0) {
+    throw new StartupError(`--admin-email: a user with email ${email} already exists`);
+  }
 
-  return pool.transaction(async (db) => {
-    if ((await db.$count(users, eq(users.email, email))) > 0) {
-      throw new StartupError(`--admin-email: a user with email ${email} already exists`);
-    }
-    await assertTimeZoneKnown(db, options['time-zone']);
-    const companyId = await insertStarterCompany(db, options);
-    const userId = randomUUID();
+  const userId = randomUUID();
+  const companyId = await pool.transaction(async (db) => {
+    const id = await insertStarterCompany(db, options);
     await db
       .insert(users)
-      .values({ companyId, id: userId, name, email, role: 'allocator', isAdmin: true });
-    const link = await issueAccountLink(db, { companyId, userId }, new Date());
-    return [
-      `Created ${options.name} with id ${companyId}.`,
-      `Invite link for ${name} (single use, valid for ${LINK_LIFETIME_DAYS} days):`,
-      link.url,
-    ];
+      .values({ companyId: id, id: userId, name, email, role: 'allocator', isAdmin: true });
+    return id;
   });
+  const link = await issueAccountLink(pool, { companyId, userId }, new Date());
+  return [
+    `Created ${options.name} with id ${companyId}.`,
+    `Invite link for ${name} (single use, valid for ${LINK_LIFETIME_DAYS} days):`,
+    link.url,
+  ];
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { StartupError } from '../config.ts';
 import { users } from '../db/schema/index.ts';
 import { LINK_LIFETIME_DAYS } from '../domain/accountLinks.ts';
+import { assertDatabaseMigrated } from '../entryPoint.ts';
 import { issueAccountLink } from '../modules/auth/accountLinks.ts';
 import { emailSchema } from '../modules/users/schemas.ts';
 import { parseOptions } from './support/parseOptions.ts';
@@ -12,6 +13,7 @@ const USAGE = 'npm run user:reset-link -- --email EMAIL';
 
 await runCommand(async (db) => {
   const { email } = parseOptions(z.object({ email: emailSchema }), USAGE);
+  await assertDatabaseMigrated(db);
   const user = await db.query.users.findFirst({ where: eq(users.email, email) });
   if (!user) throw new StartupError(`--email: no user has email ${email}`);
   if (user.archivedAt) throw new StartupError(`--email: the user with email ${email} is archived`);

@@ -4,6 +4,7 @@ import { StartupError } from '../config.ts';
 import type { Database } from '../db/client.ts';
 import { companies } from '../db/schema/index.ts';
 import { LICENCE_STATUSES } from '../domain/accounts.ts';
+import { assertDatabaseMigrated } from '../entryPoint.ts';
 import { dateSchema, idSchema, nameSchema } from '../http/fieldSchemas.ts';
 import type { Company } from '../modules/companies/schemas.ts';
 import { runCompanyTransaction } from '../modules/sync/changeLog.ts';
@@ -38,6 +39,7 @@ async function loadCompany(db: Database, nameOrId: string): Promise<Company> {
 
 await runCommand(async (db) => {
   const options = parseOptions(optionsSchema, USAGE);
+  await assertDatabaseMigrated(db);
   const company = await loadCompany(db, options.company);
   const licenceStatus = options.status ?? company.licenceStatus;
   const licenceExpiry = options.expiry ?? company.licenceExpiry;

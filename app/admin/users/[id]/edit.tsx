@@ -49,13 +49,12 @@ function UserEditor({ user }: { user: User }): ReactNode {
 
   return (
     <AdminFormScreen
-      title="Edit user"
+      title={`Edit ${user.name}`}
       saveLabel="Save user"
       saveForm={saveProfile}
       discardDraft={hasRestoredDraft ? discardDraft : null}
       refusalCode={refusedEdit?.failure?.code}
     >
-      <IdentityFields form={form} />
       {isRoleFixed ? (
         <Banner
           tone="info"
@@ -74,6 +73,7 @@ function UserEditor({ user }: { user: User }): ReactNode {
           message={releaseNotice}
         />
       )}
+      <IdentityFields form={form} />
     </AdminFormScreen>
   );
 }

@@ -1,17 +1,8 @@
-import { DrizzleQueryError } from 'drizzle-orm';
-import pg from 'pg';
 import { pino } from 'pino';
 import { loadEnvironment, parseDatabaseUrl, StartupError } from '../../config.ts';
 import { createDatabasePool, type DatabasePool } from '../../db/client.ts';
 import { assertDatabaseReachable, runEntryPoint } from '../../entryPoint.ts';
 import { ApiError } from '../../http/errors.ts';
-
-const UNDEFINED_TABLE = '42P01';
-
-function isUndefinedTableError(error: unknown): boolean {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return cause instanceof pg.DatabaseError && cause.code === UNDEFINED_TABLE;
-}
 
 /** Runs an operator command against DATABASE_URL, and prints the lines that it returns. */
 export function runCommand(command: (db: DatabasePool) => Promise<string[]>): Promise<void> {
@@ -21,9 +12,7 @@ export function runCommand(command: (db: DatabasePool) => Promise<string[]>): Pr
       await assertDatabaseReachable(db);
       console.log((await command(db)).join('\n'));
     } catch (error) {
-      if (error instanceof ApiError) throw new StartupError(error.message);
-      if (!isUndefinedTableError(error)) throw error;
-      throw new StartupError('The database is not migrated. Run npm run migrate first');
+      throw error instanceof ApiError ? new StartupError(error.message) : error;
     } finally {
       await db.$client.end();
     }

@@ -1,7 +1,7 @@
 import { hash } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
-import type { Database } from '../../db/client.ts';
+import type { Database, DatabasePool } from '../../db/client.ts';
 import { matchRecord } from '../../db/companyRecords.ts';
 import { accountLinks, companies, users } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -16,7 +16,7 @@ import { createSession } from './sessions.ts';
 
 /** Issues an invite or password-reset link, which replaces the user's earlier links. */
 export async function issueAccountLink(
-  db: Database,
+  db: DatabasePool,
   { companyId, userId }: { companyId: string; userId: string },
   now: Date,
 ): Promise<AccountLink> {
