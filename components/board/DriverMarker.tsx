@@ -32,20 +32,20 @@ export const DriverMarker = memo(function DriverMarker({
   const position = useDriverPosition(driver.id);
   if (!position) return null;
   const status = getDriverStatus(driver, position, now);
-  const initials = formatInitials(driver.name);
+  const text = driver.rego ?? formatInitials(driver.name);
 
   return (
     <MapMarker
-      key={`${status.kind}.${initials}`}
+      key={`${status.kind}.${text}`}
       lat={position.lat}
       lng={position.lng}
       label={`Map marker: ${driver.name}, ${status.label}`}
       onPress={() => onPress(driver.id)}
     >
       <View style={styles.target}>
-        <View style={[styles.disc, { backgroundColor: MARKER_COLORS[status.kind] }]}>
-          <Text variant="small" color="onPrimary" allowFontScaling={false}>
-            {initials}
+        <View style={[styles.pill, { backgroundColor: MARKER_COLORS[status.kind] }]}>
+          <Text variant="small" color="onPrimary" numberOfLines={1} allowFontScaling={false}>
+            {text}
           </Text>
         </View>
       </View>
@@ -54,16 +54,12 @@ export const DriverMarker = memo(function DriverMarker({
 });
 
 const styles = StyleSheet.create({
-  target: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    padding: spacing.xs + spacing.xxs,
-  },
-  disc: {
-    flex: 1,
+  target: { minWidth: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
+  pill: {
     alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: borderWidths.marker,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderWidth: borderWidths.strong,
     borderRadius: radius.pill,
     borderColor: lightColors.onPrimary,
   },

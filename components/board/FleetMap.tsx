@@ -19,9 +19,9 @@ const AUSTRALIA_BOUNDS: MapBounds = { south: -44, west: 113, north: -10, east: 1
 /** Keeps the markers clear of the edges and of the controls along the top. */
 const MAP_PADDING = {
   top: sizes.touchTarget + spacing.xxl,
-  right: spacing.xxxl,
+  right: spacing.huge,
   bottom: spacing.xl,
-  left: spacing.xxxl,
+  left: spacing.huge,
 };
 
 /** Frames the trucks, or the company's locations until a truck has reported. */

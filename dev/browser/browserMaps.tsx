@@ -1,7 +1,7 @@
+import type { Coordinates } from '@/server/src/domain/geofence';
+import type { MapMarkerProps, Maps, MapViewProps } from '@/services/device/MapView';
 import { createContext, use, useId, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import type { MapMarkerProps, Maps, MapViewProps } from '@/services/device/MapView';
-import type { Coordinates } from '@/server/src/domain/geofence';
 import { MapBackdrop } from './MapBackdrop';
 
 type Projection = (point: Coordinates) => { left: number; top: number };
