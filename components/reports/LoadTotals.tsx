@@ -20,12 +20,12 @@ export function LoadTotals({
   range: DateRange;
 }): ReactNode {
   const { loadCount, totals, days } = summary;
-  const mass = formatMeasurement({ quantity: sumTonnes(totals), unit: 't' });
+  const tonnesText = sumTonnes(totals).toLocaleString('en-AU');
   return (
     <>
       <Row gap="sm">
         <FigureTile icon="cube" label="Loads" value={formatNumber(loadCount)} />
-        <FigureTile icon="speedometer" tone="success" label="Delivered" value={mass} />
+        <FigureTile icon="speedometer" tone="success" label="Tonnes" value={tonnesText} />
       </Row>
       {totals.some(({ unit }) => unit !== 't') && (
         <Card padding="md" gap="sm">

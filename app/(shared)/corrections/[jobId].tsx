@@ -14,7 +14,7 @@ export default function CorrectionRoute(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const { data: job, error, refetch } = useJobQuery(jobId);
   const targets = useCorrectableValues(job);
-  const defaultTarget = targets.findLast((target) => target.line) ?? targets[0];
+  const defaultTarget = targets.find((target) => target.stop === 'drop') ?? targets[0];
   const header = (
     <StackHeader
       title="Correction"
