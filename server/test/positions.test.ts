@@ -39,3 +39,17 @@ test("pushes a new position to an allocator's socket", async ({ server, driver, 
     { driverId: driver.user.id, lat: -33 },
   ]);
 });
+
+test("stores one driver's position while another sends one dated year 0", async ({
+  driver,
+  otherDriver,
+  allocator,
+}) => {
+  await Promise.all([
+    otherDriver.post('/positions', {
+      positions: [{ lat: -10, lng: 151, at: '0000-01-01T00:00:00Z' }],
+    }),
+    driver.post('/positions', { positions: [buildPosition(-33)] }),
+  ]);
+  expect((await allocator.get('/positions')).body).toMatchObject([{ lat: -33 }]);
+});

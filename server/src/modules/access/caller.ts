@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { LicenceStatus, UserRole } from '../../domain/accounts.ts';
 import { ApiError } from '../../http/errors.ts';
 import { definePreparedQuery } from '../../db/preparedQuery.ts';
+import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 
 export interface Caller {
   sessionId: string;
@@ -22,7 +23,7 @@ const licenceStatus = sql<LicenceStatus>`
   case when ${companies.licenceExpiry} < ${companyToday} then 'suspended'
   else ${companies.licenceStatus} end`;
 
-const getCallerQuery = definePreparedQuery((db) =>
+const getCallersQuery = definePreparedQuery((db) =>
   db
     .select({
       sessionId: sessions.id,
@@ -36,13 +37,23 @@ const getCallerQuery = definePreparedQuery((db) =>
     .from(sessions)
     .innerJoin(users, and(eq(users.companyId, sessions.companyId), eq(users.id, sessions.userId)))
     .innerJoin(companies, eq(companies.id, users.companyId))
-    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isNull(users.archivedAt)))
-    .prepare('caller'),
+    .where(
+      and(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`, isNull(users.archivedAt)),
+    )
+    .prepare('callers'),
+);
+
+const findCaller = defineBatchedQuery(
+  async (db, requests: readonly { sessionId: string; now: Date }[]) => {
+    const sessionIds = requests.map(({ sessionId }) => sessionId);
+    const callers = await getCallersQuery(db).execute({ sessionIds, now: requests.at(-1)?.now });
+    return sessionIds.map((sessionId) => callers.find((caller) => caller.sessionId === sessionId));
+  },
 );
 
 /** Reads the user's current state, so archiving, sign-out and role changes apply at once. */
 export async function loadCaller({ db, clock }: Dependencies, sessionId: string): Promise<Caller> {
-  const [caller] = await getCallerQuery(db).execute({ sessionId, now: clock.now().toISOString() });
+  const caller = await findCaller(db, { sessionId, now: clock.now() });
   if (!caller) throw new ApiError('invalid_token', 'The session has ended or its user is archived');
   return caller;
 }

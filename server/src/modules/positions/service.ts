@@ -1,20 +1,28 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { positions, users } from '../../db/schema/index.ts';
-import { isFutureDated } from '../../domain/positions.ts';
+import { isFutureDated, isPastRetention } from '../../domain/positions.ts';
 import type { RequestScope } from '../../http/router.ts';
 import type { Position, PositionInput } from './schemas.ts';
 import { definePreparedQuery } from '../../db/preparedQuery.ts';
+import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 
 const getInsertQuery = definePreparedQuery((db) =>
   db
     .insert(positions)
     .select(
-      sql`select ${sql.placeholder('companyId')}::uuid, ${sql.placeholder('driverId')}::uuid, at, lat, lng
-          from json_to_recordset(${sql.placeholder('json')}) as fix(at timestamptz, lat float8, lng float8)`,
+      sql`select * from json_to_recordset(${sql.placeholder('json')})
+          as fix("companyId" uuid, "driverId" uuid, at timestamptz, lat float8, lng float8)`,
     )
     .onConflictDoNothing()
     .prepare('insert_positions'),
+);
+
+const insertRows = defineBatchedQuery(
+  async (db, rowLists: readonly (typeof positions.$inferInsert)[][]) => {
+    await getInsertQuery(db).execute({ json: JSON.stringify(rowLists.flat()) });
+    return rowLists;
+  },
 );
 
 /** Positions bypass the change log, whose lock and NOTIFY would serialise the fleet's commits. */
@@ -23,8 +31,11 @@ export async function insertPositions(
   inputs: PositionInput[],
 ): Promise<void> {
   const now = clock.now();
-  const json = JSON.stringify(inputs.filter((input) => !isFutureDated(input.at, now)));
-  await getInsertQuery(db).execute({ companyId: caller.companyId, driverId: caller.userId, json });
+  // Requests share one INSERT, so a date that PostgreSQL would refuse must not reach it.
+  const rows = inputs
+    .filter(({ at }) => !isFutureDated(at, now) && !isPastRetention(at, now))
+    .map((input) => ({ ...input, companyId: caller.companyId, driverId: caller.userId }));
+  await insertRows(db, rows);
 }
 
 export function loadLatestPositions(db: Database, companyId: string): Promise<Position[]> {

@@ -4,6 +4,7 @@ import { changes, syncCounters } from '../../db/schema/index.ts';
 import type { RecordReference } from '../../domain/sync.ts';
 import type { SyncCounter } from './cursor.ts';
 import type { ReadScope } from './selection.ts';
+import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 
 export const PAGE_SIZE = 500;
 
@@ -19,13 +20,18 @@ function matchChanges(audience?: SQL): SQL | undefined {
   );
 }
 
-const getCounterQuery = definePreparedQuery((db) =>
+const getCountersQuery = definePreparedQuery((db) =>
   db
     .select()
     .from(syncCounters)
-    .where(eq(syncCounters.companyId, sql.placeholder('companyId')))
-    .prepare('sync_counter'),
+    .where(sql`${syncCounters.companyId} = any(${sql.placeholder('companyIds')})`)
+    .prepare('sync_counters'),
 );
+
+const findCounter = defineBatchedQuery(async (db, companyIds: readonly string[]) => {
+  const counters = await getCountersQuery(db).execute({ companyIds });
+  return companyIds.map((id) => counters.find((counter) => counter.companyId === id));
+});
 
 const getAllocatorChangesQuery = definePreparedQuery((db) =>
   db
@@ -58,7 +64,7 @@ export async function readSyncCounter({
   db,
   caller: { companyId },
 }: ReadScope): Promise<SyncCounter> {
-  const [counter] = await getCounterQuery(db).execute({ companyId });
+  const counter = await findCounter(db, companyId);
   if (!counter) throw new Error(`No sync counter for companyId ${companyId}`);
   return counter;
 }
