@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { GeofenceIllustration } from '@/components/tracking/GeofenceIllustration';
-import { LocationActions } from '@/components/tracking/LocationActions';
+import { LocationMainAction, LocationSecondaryAction } from '@/components/tracking/LocationActions';
 import { LocationDisclosure } from '@/components/tracking/LocationDisclosure';
 import { TrackingStatusPanel } from '@/components/tracking/TrackingStatusPanel';
 import { StackHeader } from '@/components/ui/Headers';
@@ -12,11 +12,12 @@ export default function LocationRoute(): ReactNode {
   return (
     <Screen
       header={<StackHeader title="Location sharing" />}
-      footer={status && <LocationActions status={status} />}
+      footer={status && <LocationMainAction status={status} />}
     >
       <GeofenceIllustration />
       {status && <TrackingStatusPanel status={status} />}
       <LocationDisclosure />
+      {status && <LocationSecondaryAction status={status} />}
     </Screen>
   );
 }

@@ -22,8 +22,8 @@ export function TrackingStatusPanel({ status }: { status: TrackingStatus }): Rea
       />
     );
   }
-  const { title, instruction } = TRACKING_NOTICES[status];
   if (status !== 'undetermined') {
+    const { title, instruction } = TRACKING_NOTICES[status];
     return (
       <Banner tone="warning" icon="alert-circle-outline" title={title} message={instruction} />
     );
@@ -34,7 +34,8 @@ export function TrackingStatusPanel({ status }: { status: TrackingStatus }): Rea
         Record waiting time hands-free
       </Text>
       <Text variant="bodyLarge" color="muted">
-        {instruction}
+        During your shift, Tareline shares your location with your allocators, even when the app is
+        closed.
       </Text>
     </Column>
   );
