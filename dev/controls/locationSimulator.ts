@@ -1,7 +1,7 @@
-import { createStore, type StoreApi } from 'zustand';
 import type { Coordinates } from '@/server/src/domain/geofence';
 import type { AppServices } from '@/services/device/appServices';
 import type { LocationAccess, LocationTask } from '@/services/device/location';
+import { createStore, type StoreApi } from 'zustand';
 import type { DevStore } from './devState';
 
 const FIX_INTERVAL_MS = 5000;

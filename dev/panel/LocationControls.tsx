@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -15,6 +13,8 @@ import { getStopLocationId } from '@/server/src/domain/jobSteps';
 import type { LocationAccess } from '@/services/device/location';
 import { formatDuration } from '@/utils/dateFormat';
 import { showToast } from '@/utils/toast';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import type { LocationSimulationStore } from '../controls/locationSimulator';
 
 /** About 5 km, which is outside the largest fence. */
