@@ -36,6 +36,8 @@ export function createSessionManager(services: AppServices): SessionManager {
   }
 
   async function open(signIn: SignIn, isRestored: boolean): Promise<void> {
+    // An earlier attempt that failed part-way may have left its sync engine running.
+    controller?.abort();
     controller = new AbortController();
     const session = await openSession({
       services,

@@ -2,6 +2,7 @@ import type { KeyValueStore } from '@/services/device/keyValueStore';
 
 /** JSON values under one key prefix. Android cannot read an entry above 2 MB, so keep them small. */
 export interface StorageArea<Value> {
+  listKeys: () => Promise<string[]>;
   read: (key: string) => Promise<Value | null>;
   readAll: () => Promise<Record<string, Value>>;
   write: (entries: Record<string, Value>) => Promise<void>;
@@ -27,6 +28,7 @@ export function openUserStorage<Value>(
   }
 
   return {
+    listKeys: async () => (await listStorageKeys()).map((key) => key.slice(prefix.length)),
     async read(key) {
       const json = await storage.getItem(prefix + key);
       return json === null ? null : (JSON.parse(json) as Value);

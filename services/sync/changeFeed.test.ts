@@ -1,8 +1,9 @@
 import { HEARTBEAT_TIMEOUT_MS } from '@/server/src/domain/sync';
 import { editJob } from '@/server/test/support/apiActions';
-import { installFakeTimers } from '@/test/support/networkFaults';
+import { installFakeTimers, respondWithServerError } from '@/test/support/networkFaults';
 import { queueStep } from '@/test/support/sessionActions';
-import { setUpJob } from '@/test/support/testCompany';
+import { setUpCompany, setUpJob } from '@/test/support/testCompany';
+import { createTestDevice } from '@/test/support/testDevice';
 import { getRecords, startSignedInRuntime, waitUntilSynced } from '@/test/support/testRuntime';
 import { waitUntil } from '@/test/support/waitUntil';
 
@@ -66,4 +67,15 @@ test("keeps the driver's offline step together with the allocator's edit", async
     notes: 'Gate 2',
     status: 'enroute_pickup',
   });
+});
+
+test('pulls once and connects when only the positions request fails', async () => {
+  const { company } = await setUpCompany();
+  const device = createTestDevice();
+  device.network.intercept = (config, send) =>
+    config.url === '/positions' ? respondWithServerError(config) : send();
+
+  await startSignedInRuntime(company.allocator, device);
+
+  expect(device.network.requests).toEqual(['GET /sync', 'GET /positions']);
 });

@@ -41,6 +41,12 @@ export function startChangeFeed(options: ChangeFeedOptions): () => Promise<void>
     return isApplied;
   }
 
+  /** A failure is no `pullError`: the records are current, and each position shows its own age. */
+  async function pullPositions(): Promise<void> {
+    const positions = await getLatestPositions(api).catch(() => null);
+    if (positions) mergePositions(options.positionsStore, positions);
+  }
+
   const pull = coalesceCalls(async () => {
     try {
       let isCurrent = false;
@@ -49,9 +55,7 @@ export function startChangeFeed(options: ChangeFeedOptions): () => Promise<void>
         isCurrent = (await applyChanges(page)) && !page.hasMore;
       }
       socket?.send({ type: 'resume', cursor: recordCache.getCursor() });
-      if (options.accountStore.getState().user.role === 'allocator') {
-        mergePositions(options.positionsStore, await getLatestPositions(api));
-      }
+      if (options.accountStore.getState().user.role === 'allocator') await pullPositions();
     } catch (pullError) {
       syncStatusStore.setState({ pullError });
     }

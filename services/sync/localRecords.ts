@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Drafts } from '@/services/storage/drafts';
 import type { Outbox } from './outbox';
-import { getOperation, type OutboxItem } from './outboxItem';
+import { applyOutboxItems } from './outboxItem';
 import type { RecordCache } from './recordCache';
 import { applyRecordUpdates, listRecordUpdates, type Records } from './records';
 import { updateRetainedJobs } from './retainedJobs';
@@ -14,18 +14,6 @@ interface LocalRecordsSources {
   recordCache: RecordCache;
   outbox: Outbox;
   drafts: Drafts;
-}
-
-/** This is how the server's fields win while the driver's captures are kept. */
-function applyOutboxItems(serverRecords: Records, items: OutboxItem[], userId: string): Records {
-  return items.reduce((records, item) => {
-    const operation = getOperation(item);
-    if (item.failure && operation.kind !== 'capture') return records;
-    return applyRecordUpdates(
-      records,
-      listRecordUpdates(operation.apply(item.payload, records, userId)),
-    );
-  }, serverRecords);
 }
 
 /** What screens read: the server's records with the queued writes applied on top. */
@@ -43,7 +31,8 @@ export function createLocalRecordsStore({
     const serverRecords = recordCache.getRecords();
     const { items } = outbox.store.getState();
     const retainedJobs = updateRetainedJobs(drafts, {
-      jobs: serverRecords.jobs,
+      userId,
+      serverRecords,
       previousJobs,
       items,
     });

@@ -1,6 +1,7 @@
 import type { ErrorBody } from '@/services/api/generated/api.schemas';
 import { OUTBOX_OPERATIONS, type OutboxEntity, type OutboxPayloads } from './operations';
 import type { OutboxOperation } from './operations/operation';
+import { applyRecordUpdates, listRecordUpdates, type Records } from './records';
 
 export interface OutboxItem<Entity extends OutboxEntity = OutboxEntity> {
   id: string;
@@ -30,6 +31,22 @@ export function hasEntity<Entity extends OutboxEntity>(
 
 export function isReceipt(item: OutboxItem): boolean {
   return getOperation(item).kind === 'receipt';
+}
+
+/** This is how the server's fields win while the driver's captures are kept. */
+export function applyOutboxItems(
+  serverRecords: Records,
+  items: OutboxItem[],
+  userId: string,
+): Records {
+  return items.reduce((records, item) => {
+    const operation = getOperation(item);
+    if (item.failure && operation.kind !== 'capture') return records;
+    return applyRecordUpdates(
+      records,
+      listRecordUpdates(operation.apply(item.payload, records, userId)),
+    );
+  }, serverRecords);
 }
 
 /** Returns, in order, the items that are neither failed, nor deferred, nor dependent on one that is. */

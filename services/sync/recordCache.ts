@@ -1,6 +1,6 @@
 import { QueryObserver, skipToken, type QueryClient } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
-import type { ChangeSet, SyncPage } from '@/services/api/generated/api.schemas';
+import type { ChangeSet, Job, SyncPage } from '@/services/api/generated/api.schemas';
 import type { Clock } from '@/services/device/clock';
 import {
   applyRecordUpdates,
@@ -16,7 +16,7 @@ const RECORDS_QUERY_KEY = ['records'];
 /** Pages only ever add to the cache. A fresh working set drops what is no longer recent. */
 const WORKING_SET_MAX_AGE_MS = 24 * 3_600_000;
 
-/** The server's records, as last received. */
+/** The server's records, as last received. A change reaches storage before it reaches a listener. */
 export interface RecordCache {
   getRecords: () => Records;
   /** False until the first working set has arrived. */
@@ -24,10 +24,25 @@ export interface RecordCache {
   /** Returns null when the next pull should fetch the working set. */
   getCursor: () => string | null;
   subscribe: (listener: () => void) => () => void;
-  /** Returns false, and changes nothing, when the page does not follow the cache's cursor. */
+  /** Returns false, and changes nothing, when the page has changes that cannot be applied. */
   applyPage: (page: SyncPage) => Promise<boolean>;
   applyWriteResult: (result: ChangeSet) => Promise<void>;
   clear: () => Promise<void>;
+}
+
+/** A job's version and its steps only ever grow. */
+function isJobOlder(job: Job, cachedJob: Job | undefined): boolean {
+  if (!cachedJob) return false;
+  return job.version < cachedJob.version || job.steps.length < cachedJob.steps.length;
+}
+
+/**
+ * Omits the jobs that are older than the cached ones. Sequence numbers alone cannot tell: the server
+ * reads a change set's records after its `sequenceNumber`, so they may include later changes.
+ */
+function listNewerUpdates({ records, removed }: ChangeSet, cached: Records): RecordUpdate[] {
+  const jobs = records.jobs?.filter((job) => !isJobOlder(job, cached.jobs[job.id]));
+  return listRecordUpdates({ ...records, jobs }, removed);
 }
 
 export async function loadRecordCache(
@@ -58,43 +73,55 @@ export async function loadRecordCache(
     return ageMs < WORKING_SET_MAX_AGE_MS ? position.cursor : null;
   }
 
-  async function commitUpdates(baseRecords: Records, updates: RecordUpdate[]): Promise<void> {
+  function publishUpdates(baseRecords: Records, updates: RecordUpdate[]): void {
     queryClient.setQueryData(RECORDS_QUERY_KEY, applyRecordUpdates(baseRecords, updates));
-    await storage.save(updates, position);
   }
 
-  async function applyPage(page: SyncPage): Promise<boolean> {
-    if (page.fromCursor !== getCursor()) return false;
-    const { cursor, sequenceNumber } = page;
-    for (const [key, aheadSequenceNumber] of aheadSequenceNumbers) {
-      if (aheadSequenceNumber <= sequenceNumber) aheadSequenceNumbers.delete(key);
-    }
-    const updates = listRecordUpdates(page.records, page.removed);
+  function hasReached(sequenceNumber: number): boolean {
+    return position !== null && position.sequenceNumber >= sequenceNumber;
+  }
 
-    if (position && !page.isWorkingSet) {
-      position = { ...position, cursor, sequenceNumber };
-      await commitUpdates(
-        getRecords(),
-        updates.filter((update) => !aheadSequenceNumbers.has(buildRecordKey(update))),
-      );
-      return true;
-    }
+  async function applyWorkingSet({ records, cursor, sequenceNumber }: SyncPage): Promise<boolean> {
     if (aheadSequenceNumbers.size > 0) {
       // This working set predates an acknowledged write, so the caller must fetch another.
       aheadSequenceNumbers.clear();
       return false;
     }
-    await storage.clear();
-    position = { cursor, sequenceNumber, workingSetAt: clock.now().toISOString() };
-    await commitUpdates(createEmptyRecords(), updates);
+    const updates = listRecordUpdates(records);
+    const newPosition = { cursor, sequenceNumber, workingSetAt: clock.now().toISOString() };
+    await storage.replace(updates, newPosition);
+    position = newPosition;
+    publishUpdates(createEmptyRecords(), updates);
     return true;
   }
 
-  async function applyWriteResult({ sequenceNumber, records, removed }: ChangeSet): Promise<void> {
-    if (position && position.sequenceNumber >= sequenceNumber) return;
-    const updates = listRecordUpdates(records, removed);
+  async function applyPage(page: SyncPage): Promise<boolean> {
+    const { fromCursor, cursor, sequenceNumber, isWorkingSet } = page;
+    if (fromCursor !== getCursor()) {
+      // A pull and the socket often deliver the same changes, and the second copy needs no refetch.
+      return !isWorkingSet && getCursor() !== null && hasReached(sequenceNumber);
+    }
+    for (const [key, aheadSequenceNumber] of aheadSequenceNumbers) {
+      if (aheadSequenceNumber <= sequenceNumber) aheadSequenceNumbers.delete(key);
+    }
+    if (isWorkingSet || !position) return applyWorkingSet(page);
+
+    const updates = listNewerUpdates(page, getRecords()).filter(
+      (update) => !aheadSequenceNumbers.has(buildRecordKey(update)),
+    );
+    position = { ...position, cursor, sequenceNumber };
+    await storage.save(updates, position);
+    publishUpdates(getRecords(), updates);
+    return true;
+  }
+
+  async function applyWriteResult(result: ChangeSet): Promise<void> {
+    const { sequenceNumber } = result;
+    if (hasReached(sequenceNumber)) return;
+    const updates = listNewerUpdates(result, getRecords());
     for (const update of updates) aheadSequenceNumbers.set(buildRecordKey(update), sequenceNumber);
-    await commitUpdates(getRecords(), updates);
+    await storage.save(updates, position);
+    publishUpdates(getRecords(), updates);
   }
 
   return {

@@ -15,6 +15,17 @@ export async function loseResponse(config, send) {
   return dropRequest(config);
 }
 
+/** The server handles two copies of the request concurrently. */
+export async function duplicateRequest(config, send) {
+  // The adapter writes each copy's multipart boundary to its headers.
+  const [response] = await Promise.all([send({ headers: config.headers.concat() }), send()]);
+  return response;
+}
+
+export function respondWithServerError(config) {
+  return buildErrorResponse(config, 500, 'internal_error');
+}
+
 export function buildErrorResponse(config, status, code) {
   return {
     config,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getMassLimits } from '@/server/src/domain/mass';
 import { PNG_BASE64 } from '@/server/test/support/apiActions';
 import { submitJobStep } from '@/services/jobs/submitJobStep';
 import { findOpenShift } from '@/services/sync/selectors';
@@ -29,4 +30,34 @@ export async function buildPodCaptures({ media, services }) {
 
 export async function queuePod(session, jobId) {
   await queueStep(session, jobId, 'complete', await buildPodCaptures(session));
+}
+
+/** Queues a weighing in the open shift, and returns its id. */
+export async function queueMassRecord(session, jobId) {
+  const records = getRecords(session);
+  const { id: shiftId, vehicleId } = findOpenShift(records, session.userId);
+  const id = randomUUID();
+  await session.outbox.enqueue('massRecord', {
+    id,
+    jobId,
+    shiftId,
+    vehicleId,
+    grossKg: 35_000,
+    axleKg: [6000, 14_000, 15_000],
+    limits: getMassLimits(records.vehicles[vehicleId]),
+    recordedAt: session.services.clock.now().toISOString(),
+  });
+  return id;
+}
+
+/** Queues a rest_start or rest_end in the open shift, and returns its id. */
+export async function queueRestEvent(session, kind) {
+  const id = randomUUID();
+  await session.outbox.enqueue('restEvent', {
+    id,
+    kind,
+    shiftId: findOpenShift(getRecords(session), session.userId).id,
+    at: session.services.clock.now().toISOString(),
+  });
+  return id;
 }
