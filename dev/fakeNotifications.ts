@@ -1,9 +1,9 @@
-import { createStore, type StoreApi } from 'zustand';
 import type {
   LocalNotification,
   Notifications,
   NotificationTarget,
 } from '@/services/device/notifications';
+import { createStore, type StoreApi } from 'zustand';
 
 type PostedNotification = LocalNotification & { date?: Date };
 

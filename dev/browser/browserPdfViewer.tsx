@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
 import { PDF_MIME } from '@/server/src/domain/documents';
 import type { PdfViewer, PdfViewProps } from '@/services/device/pdfViewer';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 
 const FRAME_STYLE = { flex: 1, border: 0 };
 

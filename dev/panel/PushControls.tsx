@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ItemRow } from '@/components/ui/ItemRow';
@@ -11,6 +9,8 @@ import { useCurrentUser } from '@/hooks/session/useAccount';
 import { useNow } from '@/hooks/useClock';
 import { useServices } from '@/hooks/useRuntime';
 import type { LocalNotification } from '@/services/device/notifications';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { isFakeNotifications, type FakeNotifications } from '../fakeNotifications';
 import { PUSH_SCRIPTS } from '../push/pushScripts';
 import type { ScriptedPushGateway } from '../push/scriptedPushGateway';

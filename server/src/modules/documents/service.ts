@@ -1,11 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import { matchRecord } from '../../db/companyRecords.ts';
 import { documents, jobs, locations, projects, users, vehicles } from '../../db/schema/index.ts';
+import { getMediaId } from '../../domain/media.ts';
 import { ApiError } from '../../http/errors.ts';
 import { attachMedia, loadMediaRow } from '../media/service.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import { loadVisibleRecord } from '../sync/recordLoaders.ts';
-import { getMediaId } from '../../domain/media.ts';
 import type { Document, DocumentInput } from './schemas.ts';
 
 type DocumentOwner = Pick<Document, 'ownerType' | 'ownerId'>;
