@@ -1,5 +1,6 @@
-const MAX_CLOCK_LEAD_MS = 5 * 60_000;
-const MS_PER_DAY = 86_400_000;
+import { MS_PER_DAY, MS_PER_MINUTE } from './time.ts';
+
+const MAX_CLOCK_LEAD_MS = 5 * MS_PER_MINUTE;
 export const POSITION_RETENTION_DAYS = 90;
 
 /** A fix dated ahead would hide every correct one that follows it. */

@@ -3,8 +3,9 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Clock } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { LRUCache } from 'lru-cache';
+import { MS_PER_MINUTE } from '../../domain/time.ts';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MS_PER_MINUTE;
 const MAX_CACHED_TOKENS = 10_000;
 
 interface Claims {

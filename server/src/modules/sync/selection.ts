@@ -3,8 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/client.ts';
 import type { CompanyRecordTable } from '../../db/companyRecords.ts';
 import type { Caller } from '../access/caller.ts';
-
-const MS_PER_DAY = 86_400_000;
+import { MS_PER_DAY } from '../../domain/time.ts';
 
 export interface ReadScope {
   db: Database;
