@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { textStyles, type ColorName, type TextVariant } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
