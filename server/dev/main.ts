@@ -3,9 +3,9 @@ import { createDependencies } from '../src/dependencies.ts';
 import { runEntryPoint } from '../src/entryPoint.ts';
 import { startServer } from '../src/server.ts';
 import { prepareDatabase } from './databases.ts';
+import { startDemoPositionUpdates } from './demo/positions.ts';
 import { seedDemoCompany } from './demo/seed.ts';
 import { buildDemoEmail, DEMO_LOGINS, DEMO_PASSWORD } from './logins.ts';
-import { startDemoPositionUpdates } from './demo/positions.ts';
 
 const DEV_DEFAULTS = {
   TOKEN_SECRET: 'development-only-token-secret-0123456789',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { DateTime } from 'luxon';
+import type { Database } from '../../src/db/client.ts';
 import {
   checklistTemplates,
   locations,
@@ -28,8 +29,12 @@ const DEMO_USERS = [
 
 type Lookup<Table extends { $inferSelect: unknown }> = (key: string) => Table['$inferSelect'];
 
+export interface DemoDependencies extends Pick<Dependencies, 'clock' | 'mediaDisk'> {
+  db: Database;
+}
+
 export interface DemoCompany {
-  dependencies: Dependencies;
+  dependencies: DemoDependencies;
   timeZone: string;
   now: DateTime;
   getUser: Lookup<typeof users>;
@@ -52,7 +57,7 @@ function addIds<Row>(rows: Row[]): (Row & { companyId: string; id: string })[] {
 }
 
 /** The company uses this computer's time zone, so that its day matches the developer's. */
-export async function insertDemoCompany(dependencies: Dependencies): Promise<DemoCompany> {
+export async function insertDemoCompany(dependencies: DemoDependencies): Promise<DemoCompany> {
   const { db, clock } = dependencies;
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const now = DateTime.fromJSDate(clock.now());

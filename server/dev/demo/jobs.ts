@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { DateTime } from 'luxon';
 import { DEFAULT_JOB_REQUIREMENTS, type JobPlan } from '../../src/domain/jobs.ts';
+import { createDriverJob } from '../../src/modules/driverJobs/service.ts';
 import { saveJob } from '../../src/modules/jobs/service.ts';
 import type { DemoActor } from './actor.ts';
 import type { DemoRoute } from './referenceData.ts';
@@ -45,6 +46,17 @@ export async function planDemoJob(
     saveJob(mutation, id, { mutationId: mutation.id, baseVersion: 0, plan }),
   );
   return { id, route, plan };
+}
+
+/** The driver adds another load with the plan of `previous`. */
+export async function repeatDemoJob(driver: DemoActor, previous: DemoJob): Promise<DemoJob> {
+  const id = randomUUID();
+  const loadLines = previous.plan.loadLines.map((line) => ({ ...line, id: randomUUID() }));
+  const plan = { ...previous.plan, windowStart: null, windowEnd: null, loadLines };
+  await driver.mutate((mutation) =>
+    createDriverJob(mutation, id, { plan, copiedFromJobId: previous.id, newLocations: [] }),
+  );
+  return { ...previous, id, plan };
 }
 
 export async function editDemoJob(

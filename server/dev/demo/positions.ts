@@ -6,16 +6,16 @@ import {
   shifts,
   unfinishedJobCondition,
 } from '../../src/db/schema/index.ts';
-import type { Dependencies } from '../../src/dependencies.ts';
 import type { Coordinates } from '../../src/domain/geofence.ts';
 import { isJobInProgress } from '../../src/domain/jobs.ts';
+import { MS_PER_MINUTE } from '../../src/domain/time.ts';
 import { queryJobs } from '../../src/modules/jobs/records.ts';
 import type { Job } from '../../src/modules/jobs/schemas.ts';
-import { DEMO_COMPANY_ID } from './company.ts';
+import { DEMO_COMPANY_ID, type DemoDependencies } from './company.ts';
 
 const REPORT_INTERVAL_MS = 30_000;
 /** A simulated truck is halfway after this long, and never arrives. */
-const HALF_TRIP_MS = 20 * 60_000;
+const HALF_TRIP_MS = 20 * MS_PER_MINUTE;
 
 /** Returns 0 at the job's origin and 1 at its destination. */
 function calculateRouteFraction({ status, steps }: Job, now: Date): number {
@@ -31,7 +31,7 @@ function calculateRouteFraction({ status, steps }: Job, now: Date): number {
 
 async function loadCoordinatesByLocationId({
   db,
-}: Dependencies): Promise<Map<string | null, Coordinates>> {
+}: DemoDependencies): Promise<Map<string | null, Coordinates>> {
   const rows = await db.select().from(locations).where(eq(locations.companyId, DEMO_COMPANY_ID));
   return new Map(
     rows.flatMap(({ id, lat, lng }) => (lat === null || lng === null ? [] : [[id, { lat, lng }]])),
@@ -39,7 +39,7 @@ async function loadCoordinatesByLocationId({
 }
 
 /** Stores a position for each working demo driver, except one who is signed in on a phone. */
-export async function insertDemoPositions(dependencies: Dependencies): Promise<void> {
+export async function insertDemoPositions(dependencies: DemoDependencies): Promise<void> {
   const { db, clock } = dependencies;
   const now = clock.now();
   const coordinatesById = await loadCoordinatesByLocationId(dependencies);
@@ -74,7 +74,7 @@ export async function insertDemoPositions(dependencies: Dependencies): Promise<v
 }
 
 /** Keeps the demo trucks moving on the Board while the dev server runs. */
-export function startDemoPositionUpdates(dependencies: Dependencies): void {
+export function startDemoPositionUpdates(dependencies: DemoDependencies): void {
   setInterval(
     () => void insertDemoPositions(dependencies).catch(console.error),
     REPORT_INTERVAL_MS,

@@ -3,7 +3,7 @@ import { markJobSeen } from '../../src/modules/jobs/service.ts';
 import { endShift } from '../../src/modules/shifts/service.ts';
 import { DemoActor } from './actor.ts';
 import type { DemoCompany } from './company.ts';
-import { editDemoJob, planDemoJob } from './jobs.ts';
+import { editDemoJob, planDemoJob, repeatDemoJob, type DemoJob } from './jobs.ts';
 import { recordDemoSteps } from './jobSteps.ts';
 import { DEMO_ROUTES, type DemoRoute } from './referenceData.ts';
 import { correctDemoRest, logDemoRest } from './rests.ts';
@@ -19,6 +19,8 @@ interface DemoRun {
   shortJobIndex?: number;
   changedJobIndex?: number;
   reweighedJobIndex?: number;
+  /** The job that the driver adds, as a repeat of the one before it. */
+  repeatedJobIndex?: number;
   /** The job after which the driver rests. */
   restJobIndex?: number;
 }
@@ -53,6 +55,7 @@ const TODAYS_RUNS: DemoRun[] = [
     routes: [fill, fill, sand, fill],
     startedMinutesAgo: 125,
     stepCount: 8,
+    repeatedJobIndex: 1,
   },
   {
     driverName: 'Driver Four',
@@ -91,21 +94,20 @@ async function seedRun(
   const shift = run.stepCount > 0 ? await startDemoShift(driver, run.rego) : null;
   const addRest = daysAgo === 1 ? correctDemoRest : logDemoRest;
 
+  let job: DemoJob | undefined;
   for (const [index, route] of run.routes.entries()) {
     const pickupTime = startTime.plus({ minutes: 20 + index * MINUTES_PER_JOB });
-    const job = await planDemoJob(allocator, {
-      route,
-      driverId: driver.userId,
-      serviceDay,
-      pickupTime,
-    });
-    await driver.mutate((mutation) => markJobSeen(mutation, job.id, 1));
+    job =
+      job && index === run.repeatedJobIndex
+        ? await repeatDemoJob(driver, job)
+        : await planDemoJob(allocator, { route, driverId: driver.userId, serviceDay, pickupTime });
     const load = {
       ...job,
       serial: firstSerial + index,
       isShort: index === run.shortJobIndex,
       isReweighed: index === run.reweighedJobIndex,
     };
+    await driver.mutate((mutation) => markJobSeen(mutation, load.id, 1));
     if (shift)
       await recordDemoSteps(shift, load, Math.max(0, run.stepCount - index * STEPS_PER_JOB));
     if (shift && index === run.restJobIndex) await addRest(shift);

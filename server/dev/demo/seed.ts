@@ -1,16 +1,16 @@
 import { eq, max, sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
-import type { Database } from '../../src/db/client.ts';
+import { runTransaction, type Database } from '../../src/db/client.ts';
 import * as schema from '../../src/db/schema/index.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
-import { DEMO_COMPANY_ID, insertDemoCompany } from './company.ts';
-import { seedRuns } from './runs.ts';
 import { seedBoard } from './board.ts';
+import { DEMO_COMPANY_ID, insertDemoCompany } from './company.ts';
+import { seedCorrections } from './corrections.ts';
 import { seedDocuments } from './documents.ts';
 import { seedMessages } from './messages.ts';
 import { seedProblem } from './problems.ts';
+import { seedRuns } from './runs.ts';
 import { seedUsers } from './users.ts';
-import { seedCorrections } from './corrections.ts';
 
 async function wasDemoUsedToday({ db, clock }: Dependencies): Promise<boolean> {
   const { jobs } = schema;
@@ -34,18 +34,23 @@ async function deleteDemoCompany(db: Database): Promise<void> {
   );
 }
 
-/** Builds the demo company relative to now, unless it has been used today. */
+/**
+ * Builds the demo company relative to now, unless it has been used today. It is one transaction, so
+ * an interrupted run leaves no partial company.
+ */
 export async function seedDemoCompany(dependencies: Dependencies): Promise<void> {
   if (await wasDemoUsedToday(dependencies)) return;
   console.log('Seeding the demo company…');
-  await deleteDemoCompany(dependencies.db);
-  await dependencies.mediaDisk.deleteAll(DEMO_COMPANY_ID);
-  const company = await insertDemoCompany(dependencies);
-  await seedRuns(company);
-  await seedBoard(company);
-  await seedDocuments(company);
-  await seedMessages(company);
-  await seedProblem(company);
-  await seedUsers(company);
-  await seedCorrections(company);
+  await runTransaction(dependencies.db, async (db) => {
+    await deleteDemoCompany(db);
+    await dependencies.mediaDisk.deleteAll(DEMO_COMPANY_ID);
+    const company = await insertDemoCompany({ ...dependencies, db });
+    await seedRuns(company);
+    await seedBoard(company);
+    await seedDocuments(company);
+    await seedMessages(company);
+    await seedProblem(company);
+    await seedUsers(company);
+    await seedCorrections(company);
+  });
 }

@@ -21,7 +21,7 @@ const MAX_BYTES_BY_PURPOSE = { photo: MAX_PHOTO_BYTES, document: MAX_DOCUMENT_BY
 
 /** Stores an upload once per id. The file is written first, so a row always has its file. */
 export async function storeMedia(
-  scope: RequestScope,
+  scope: ReadScope & Pick<RequestScope, 'mediaDisk' | 'clock'>,
   { id, purpose, file }: MediaUpload,
 ): Promise<StoredMedia> {
   const { db, mediaDisk, clock } = scope;
