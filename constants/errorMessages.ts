@@ -15,7 +15,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   duplicate_email: 'Someone already uses that email.',
   duplicate_name: 'That name is already in use.',
   duplicate_rego: 'A vehicle with that rego already exists.',
-  version_conflict: 'Someone else changed this job first.',
+  version_conflict: 'Someone else changed this first.',
   link_expired: 'This link has expired.',
   link_used: 'This link has already been used.',
   payload_too_large: 'That file is too large.',

@@ -10,14 +10,21 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 export type Database = NodePgDatabase<typeof schema>;
 export type DatabasePool = Database & { $client: pg.Pool };
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+/** Without these, a connection that drops silently would hang, or hold a company's lock, for hours. */
+export const CONNECTION_OPTIONS: pg.ClientConfig = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  idle_in_transaction_session_timeout: 30_000,
+};
+
 const DRIZZLE_OPTIONS = { schema, casing: 'snake_case' } as const;
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 export function createDatabasePool(databaseUrl: string, logger: Logger): DatabasePool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...CONNECTION_OPTIONS,
   });
   // Without these listeners, a connection that PostgreSQL closes would crash the process.
   const logConnectionError = (error: Error): void => {

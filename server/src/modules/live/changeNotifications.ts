@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import type { Database } from '../../db/client.ts';
+import { CONNECTION_OPTIONS, type Database } from '../../db/client.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { describeError } from '../../logging.ts';
 import type { Change } from '../sync/changeLog.ts';
@@ -55,7 +55,7 @@ export async function listenForChanges(
   }
 
   async function connect(): Promise<void> {
-    client = new pg.Client({ connectionString: config.DATABASE_URL, keepAlive: true });
+    client = new pg.Client({ connectionString: config.DATABASE_URL, ...CONNECTION_OPTIONS });
     client.on('error', scheduleReconnect);
     client.on('notification', ({ payload }) => {
       if (payload) listener.handleNotification(JSON.parse(payload) as ChangeNotification);

@@ -82,6 +82,8 @@ export class LiveConnection {
     this.heartbeatTimer.refresh();
     if (message.type === 'ping') {
       this.send({ type: 'pong' });
+      // Re-checks access to the position feed, since a licence expires without any change.
+      if (this.caller.role === 'allocator') await this.pushChanges();
       return;
     }
     this.cursor = message.cursor;

@@ -13,9 +13,9 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import { describeError } from '../../logging.ts';
 import { buildMediaKey } from '../media/disk.ts';
-import { POSITION_RETENTION_DAYS } from '../../domain/positions.ts';
 import { MS_PER_DAY } from '../../domain/time.ts';
 
+const POSITION_RETENTION_DAYS = 90;
 const UNATTACHED_MEDIA_RETENTION_DAYS = 30;
 const EXPIRED_LINK_RETENTION_DAYS = 90;
 const RETAINED_CHANGES_PER_COMPANY = 100_000;

@@ -16,7 +16,7 @@ positionRoutes.openapi(
     ...requireAccess('driver'),
     request: { body: describeJsonBody(positionBatchSchema) },
     responses: {
-      204: { description: 'Stored, except repeats and any dated ahead or over 90 days back' },
+      204: { description: 'Stored, except repeats and any dated in the future' },
       default: errorResponse,
     },
   }),

@@ -1,7 +1,7 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.ts';
 import { positions, users } from '../../db/schema/index.ts';
-import { isFutureDated, isPastRetention } from '../../domain/positions.ts';
+import { isFutureDated } from '../../domain/positions.ts';
 import type { RequestScope } from '../../http/router.ts';
 import type { Position, PositionInput } from './schemas.ts';
 import { definePreparedQuery } from '../../db/preparedQuery.ts';
@@ -31,9 +31,8 @@ export async function insertPositions(
   inputs: PositionInput[],
 ): Promise<void> {
   const now = clock.now();
-  // Requests share one INSERT, so a date that PostgreSQL would refuse must not reach it.
   const rows = inputs
-    .filter(({ at }) => !isFutureDated(at, now) && !isPastRetention(at, now))
+    .filter(({ at }) => !isFutureDated(at, now))
     .map((input) => ({ ...input, companyId: caller.companyId, driverId: caller.userId }));
   await insertRows(db, rows);
 }

@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { runTransaction, type Database, type DatabasePool } from '../../db/client.ts';
 import { changes, syncCounters } from '../../db/schema/index.ts';
 import type { EntityType } from '../../domain/sync.ts';
 import { notifyChanges } from '../live/changeNotifications.ts';
+import { definePreparedQuery } from '../../db/preparedQuery.ts';
 
 /** The drivers who receive a change. Allocators receive every change. */
 type Audience = (string | null)[] | 'allDrivers';
@@ -17,8 +18,35 @@ export interface CompanyTransaction {
   changes: readonly Change[];
 }
 
-/** Keeps one INSERT below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 5000;
+const isCompanyCounter = eq(syncCounters.companyId, sql.placeholder('companyId'));
+
+const getLockCounterQuery = definePreparedQuery((db) =>
+  db
+    .select({ sequenceNumber: syncCounters.sequenceNumber })
+    .from(syncCounters)
+    .where(isCompanyCounter)
+    .for('update')
+    .prepare('lock_counter'),
+);
+
+const getAppendChangesQuery = definePreparedQuery((db) =>
+  db
+    .with(
+      db.$with('advanced').as(
+        db
+          .update(syncCounters)
+          .set({ sequenceNumber: sql`${sql.placeholder('sequenceNumber')}` })
+          .where(isCompanyCounter),
+      ),
+    )
+    .insert(changes)
+    .select(
+      sql`select * from json_to_recordset(${sql.placeholder('json')})
+          as change("companyId" uuid, "sequenceNumber" bigint, "entityType" text,
+                    "entityId" uuid, "driverId" uuid, "isBroadcast" boolean)`,
+    )
+    .prepare('append_changes'),
+);
 
 function buildChanges(entityType: EntityType, entityId: string, audience: Audience): Change[] {
   const isBroadcast = audience === 'allDrivers';
@@ -39,14 +67,12 @@ async function appendChanges(
   }));
   if (rows.length === 0) return lastSequenceNumber;
 
-  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    await db.insert(changes).values(rows.slice(offset, offset + INSERT_BATCH_SIZE));
-  }
   const sequenceNumber = lastSequenceNumber + rows.length;
-  await db
-    .update(syncCounters)
-    .set({ sequenceNumber })
-    .where(eq(syncCounters.companyId, companyId));
+  await getAppendChangesQuery(db).execute({
+    companyId,
+    sequenceNumber,
+    json: JSON.stringify(rows),
+  });
   await notifyChanges(db, companyId, rows);
   return sequenceNumber;
 }
@@ -62,11 +88,7 @@ export function runCompanyTransaction(
   write: (transaction: CompanyTransaction) => Promise<void>,
 ): Promise<number> {
   return runTransaction(pool, async (db) => {
-    const [counter] = await db
-      .select({ sequenceNumber: syncCounters.sequenceNumber })
-      .from(syncCounters)
-      .where(eq(syncCounters.companyId, companyId))
-      .for('update');
+    const [counter] = await getLockCounterQuery(db).execute({ companyId });
     if (!counter) throw new Error(`No sync counter for companyId ${companyId}`);
 
     const recordedChanges: Change[] = [];

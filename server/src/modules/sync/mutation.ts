@@ -1,5 +1,5 @@
-import { and, eq } from 'drizzle-orm';
-import { matchRecord } from '../../db/companyRecords.ts';
+import { and, eq, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import { mutations } from '../../db/schema/index.ts';
 import type { RecordReference } from '../../domain/sync.ts';
 import type { RequestScope } from '../../http/router.ts';
@@ -14,6 +14,33 @@ export interface Mutation extends CompanyTransaction {
   now: string;
 }
 
+const keyPlaceholders = {
+  companyId: sql.placeholder('companyId'),
+  userId: sql.placeholder('userId'),
+  id: sql.placeholder('id'),
+};
+
+const getFindMutationQuery = definePreparedQuery((db) =>
+  db
+    .select({ records: mutations.records })
+    .from(mutations)
+    .where(
+      and(
+        eq(mutations.companyId, keyPlaceholders.companyId),
+        eq(mutations.userId, keyPlaceholders.userId),
+        eq(mutations.id, keyPlaceholders.id),
+      ),
+    )
+    .prepare('find_mutation'),
+);
+
+const getInsertMutationQuery = definePreparedQuery((db) =>
+  db
+    .insert(mutations)
+    .values({ ...keyPlaceholders, records: sql.placeholder('records') })
+    .prepare('insert_mutation'),
+);
+
 /**
  * Runs `write` once per client-generated `mutationId`, and returns the records that it changed.
  * A replay changes nothing and returns the same records.
@@ -25,20 +52,18 @@ export async function runMutation(
 ): Promise<ChangeSet> {
   const { caller, clock } = scope;
   const { companyId, userId } = caller;
+  const key = { companyId, userId, id: mutationId };
   let records: RecordReference[] = [];
 
   const sequenceNumber = await runCompanyTransaction(scope.db, companyId, async (transaction) => {
-    const [storedMutation] = await transaction.db
-      .select({ records: mutations.records })
-      .from(mutations)
-      .where(and(matchRecord(mutations, companyId, mutationId), eq(mutations.userId, userId)));
+    const [storedMutation] = await getFindMutationQuery(transaction.db).execute(key);
     if (storedMutation) {
       records = storedMutation.records;
       return;
     }
     await write({ ...transaction, id: mutationId, caller, now: clock.now().toISOString() });
     records = transaction.changes.map(({ entityType, entityId }) => ({ entityType, entityId }));
-    await transaction.db.insert(mutations).values({ companyId, userId, id: mutationId, records });
+    await getInsertMutationQuery(transaction.db).execute({ ...key, records });
   });
 
   return { sequenceNumber, ...(await loadChangedRecords(scope, records)) };
