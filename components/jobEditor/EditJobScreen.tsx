@@ -6,9 +6,8 @@ import { useJobForm } from '@/hooks/jobs/useJobForm';
 import { useTimeZone } from '@/hooks/session/useAccount';
 import { useSession } from '@/hooks/session/useSession';
 import type { Job } from '@/services/api/generated/api.schemas';
-import { queueJobEdit } from '@/services/jobs/jobEdits';
+import { queueJobEdit, replaceRefusedJobEdit, type RefusedJobEdit } from '@/services/jobs/jobEdits';
 import { convertEditToPlan, convertPlanToForm } from '@/services/jobs/jobForm';
-import type { OutboxItem } from '@/services/sync/outboxItem';
 import { formatJobNumber } from '@/utils/jobFormat';
 import { goBack } from '@/utils/navigation';
 import { showToast } from '@/utils/toast';
@@ -19,11 +18,11 @@ import { RemoteChangesCard } from './RemoteChangesCard';
 
 interface EditJobScreenProps {
   job: Job;
-  /** A refused edit of the job. The form restores it, and saving replaces it. */
-  failedItem: OutboxItem<'jobEdit'> | undefined;
+  /** The form restores it, and saving replaces it. */
+  refusedEdit: RefusedJobEdit | undefined;
 }
 
-export function EditJobScreen({ job, failedItem }: EditJobScreenProps): ReactNode {
+export function EditJobScreen({ job, refusedEdit }: EditJobScreenProps): ReactNode {
   const session = useSession();
   const timeZone = useTimeZone();
   const base = useMemo(() => convertPlanToForm(job, timeZone), [job, timeZone]);
@@ -31,17 +30,20 @@ export function EditJobScreen({ job, failedItem }: EditJobScreenProps): ReactNod
     job,
     base,
     draftKey: `jobEdit.${job.id}`,
-    refusedEdit: failedItem && {
-      base: convertPlanToForm(failedItem.payload.basePlan, timeZone),
-      values: convertPlanToForm(failedItem.payload.plan, timeZone),
+    refusedEdit: refusedEdit && {
+      base: convertPlanToForm(refusedEdit.failedItem.payload.basePlan, timeZone),
+      values: convertPlanToForm(refusedEdit.plan, timeZone),
     },
     async onSave(values) {
-      await queueJobEdit(session, job, convertEditToPlan(values, job, timeZone), failedItem?.id);
+      const plan = convertEditToPlan(values, job, timeZone);
+      if (refusedEdit) await replaceRefusedJobEdit(session, job, plan, refusedEdit);
+      else await queueJobEdit(session, job, plan);
       showToast('success', 'Job saved');
       goBack();
     },
   });
   const remoteChanges = controller.remoteChanges.filter(isPlanField);
+  const failure = refusedEdit?.failedItem.failure;
 
   return (
     <JobFormScreen
@@ -50,7 +52,7 @@ export function EditJobScreen({ job, failedItem }: EditJobScreenProps): ReactNod
       subtitle={formatJobNumber(job)}
       submitLabel="Save changes"
     >
-      {failedItem?.failure && <RefusalBanner failure={failedItem.failure} />}
+      {failure && <RefusalBanner failure={failure} />}
       {remoteChanges.length > 0 && <RemoteChangesCard fields={remoteChanges} latest={base} />}
       {job.steps.length > 0 && (
         <Banner

@@ -226,3 +226,41 @@ describe('editing', () => {
     });
   });
 });
+
+describe('a refused edit with a later edit queued behind it', () => {
+  async function openRefusedEdits() {
+    const setup = await openEditor();
+    const { app, allocator, job, url } = setup;
+    app.device.setOffline(true);
+    await app.fill('Notes', 'Use gate 2');
+    await app.fill('Quantity', '25');
+    await submitForm(app, 'Save changes');
+    act(() => router.push(url));
+    await app.fill('Notes', 'Use gate 3');
+    await submitForm(app, 'Save changes');
+    await editJob(allocator, job, { customer: 'Metro Paving' });
+    await fixRefusedItem(app);
+    await screen.findByDisplayValue('Metro Paving');
+    return setup;
+  }
+
+  test('syncs both edits with one fix, and the later value wins', async () => {
+    const { app, allocator, job } = await openRefusedEdits();
+
+    await submitForm(app, 'Save changes');
+    await waitUntilSynced(app.session);
+
+    expect(await getJob(allocator, job)).toMatchObject({
+      customer: 'Metro Paving',
+      notes: 'Use gate 3',
+      loadLines: [{ plannedQty: 25 }],
+    });
+  });
+
+  test('does not list the later edit as a remote change', async () => {
+    await openRefusedEdits();
+
+    expect(screen.getByText('Metro Paving')).toBeOnTheScreen();
+    expect(screen.queryByText('Use gate 3')).toBeNull();
+  });
+});

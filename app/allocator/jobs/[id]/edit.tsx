@@ -1,23 +1,30 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { EditJobScreen } from '@/components/jobEditor/EditJobScreen';
 import { StackHeader } from '@/components/ui/Headers';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useJobQuery } from '@/hooks/jobs/useJobQuery';
+import { useSession } from '@/hooks/session/useSession';
 import { useUnsyncedItems } from '@/hooks/sync/useSyncStatus';
-import { hasEntity } from '@/services/sync/outboxItem';
+import { findRefusedJobEdit } from '@/services/jobs/jobEdits';
 
 export default function EditJobRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: job, error, refetch } = useJobQuery(id);
-  const failedItem = useUnsyncedItems()
-    .filter((item) => hasEntity(item, 'jobEdit'))
-    .find((item) => item.failure && item.payload.jobId === id);
+  const { recordCache } = useSession();
+  const { data: localJob, error, refetch } = useJobQuery(id);
+  const serverJob = useSyncExternalStore(
+    recordCache.subscribe,
+    () => recordCache.getRecords().jobs[id],
+  );
+  const refusedEdit = findRefusedJobEdit(useUnsyncedItems(), id);
+  // localJob includes the writes that refusedEdit holds back, which are not remote changes.
+  const job = refusedEdit && serverJob ? serverJob : localJob;
 
   // An earlier edit can be refused while the form is open. A new key rebuilds the form to include it.
-  const [formKey, setFormKey] = useState(failedItem?.id);
-  if (failedItem && failedItem.id !== formKey) setFormKey(failedItem.id);
+  const failedItemId = refusedEdit?.failedItem.id;
+  const [formKey, setFormKey] = useState(failedItemId);
+  if (failedItemId && failedItemId !== formKey) setFormKey(failedItemId);
 
   if (!job) {
     return (
@@ -26,5 +33,5 @@ export default function EditJobRoute(): ReactNode {
       </Screen>
     );
   }
-  return <EditJobScreen key={formKey} job={job} failedItem={failedItem} />;
+  return <EditJobScreen key={formKey} job={job} refusedEdit={refusedEdit} />;
 }
