@@ -1,9 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from './ToastHost';
+import { ModalWindow } from './ModalWindow';
 
 interface FullScreenModalProps {
   label: string;
@@ -11,24 +7,11 @@ interface FullScreenModalProps {
   children: ReactNode;
 }
 
-/** Open while it is mounted. A native modal is its own window, so it needs its own providers. */
+/** Open while it is mounted. */
 export function FullScreenModal({ label, onClose, children }: FullScreenModalProps): ReactNode {
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <Portal.Host>{children}</Portal.Host>
-          <ToastHost />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
-    </Modal>
+    <ModalWindow animationType="slide" aria-label={label} onRequestClose={onClose}>
+      {children}
+    </ModalWindow>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { ModalWindow } from './ModalWindow';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -16,49 +17,53 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, open while it is mounted. */
-export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode {
+function SheetPanel({ title, onClose, tall, children }: SheetProps): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  // A tab screen's own bottom inset is 0, but the sheet covers the tab bar.
-  const bottom = initialWindowMetrics?.insets.bottom ?? 0;
+  const { top, bottom } = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottom}
+      style={[styles.backdrop, { paddingTop: top + spacing.huge }]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: top + spacing.huge }]}
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View
+        aria-modal
+        role="dialog"
+        aria-label={title}
+        style={[styles.panel, tall && styles.tall, { paddingBottom: bottom }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          aria-modal
-          role="dialog"
-          aria-label={title}
-          style={[styles.panel, tall && styles.tall, { paddingBottom: bottom }]}
-        >
-          <Row style={styles.header}>
-            <Text grow role="heading" variant="section">
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Row>
-          {tall ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        <Row style={styles.header}>
+          <Text grow role="heading" variant="section">
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        {tall ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet, open while it is mounted. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <ModalWindow
+      transparent
+      animationType="fade"
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <SheetPanel {...props} />
+    </ModalWindow>
   );
 }
 

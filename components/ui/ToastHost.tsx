@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useStore } from 'zustand';
 import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import type { ToastTone } from '@/utils/toast';
+import { registerToastHost, toastStore, type ToastTone } from '@/utils/toast';
 import { Banner } from './Banner';
 
 function createToastRenderer(tone: ToastTone, icon: IconName): ToastConfig[string] {
@@ -24,9 +25,33 @@ const TOAST_CONFIG: Record<ToastTone, ToastConfig[string]> = {
   danger: createToastRenderer('danger', 'alert-circle'),
 };
 
-export function ToastHost(): ReactNode {
+function ActiveToast(): ReactNode {
   const insets = useSafeAreaInsets();
+  const toast = useStore(toastStore, (state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    Toast.show({
+      type: toast.tone,
+      text1: toast.title,
+      text2: toast.message,
+      visibilityTime: Math.max(0, toast.expiresAtMs - Date.now()),
+      onHide: () => toastStore.setState({ toast: null }),
+    });
+  }, [toast]);
+
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+}
+
+/**
+ * Shows the toast while its window is the top-most. Only one <Toast> is mounted at a time: the
+ * library uses whichever rendered last, and loses a toast whose modal closes.
+ */
+export function ToastHost(): ReactNode {
+  const hostId = useId();
+  const isTopMost = useStore(toastStore, ({ hostIds }) => hostIds.at(-1) === hostId);
+  useEffect(() => registerToastHost(hostId), [hostId]);
+  return isTopMost && <ActiveToast />;
 }
 
 const styles = StyleSheet.create({
