@@ -1,5 +1,7 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 export interface DateTimePickerProps {
@@ -13,30 +15,43 @@ export interface DateTimePickerProps {
   renderSheet: (picker: ReactNode, confirm: () => void) => ReactNode;
 }
 
-/** Mounted while open. Android shows its own dialog; iOS shows wheels inside the app's sheet. */
-export function DateTimePicker(props: DateTimePickerProps): ReactNode {
-  const { mode, timeZone, onConfirm } = props;
-  const [value, setValue] = useState(props.initialValue);
-  const pickerProps = { mode, value, timeZoneName: timeZone };
+/** Opens once. The library's component resets the selection whenever a callback prop changes. */
+function AndroidPicker(props: DateTimePickerProps): ReactNode {
+  const { mode, timeZone } = props;
+  const [value] = useState(props.initialValue);
+  const onConfirm = useEffectEvent((date: Date) => props.onConfirm(date));
+  const onCancel = useEffectEvent(() => props.onCancel());
 
-  if (Platform.OS === 'android') {
-    return (
-      <NativeDateTimePicker
-        {...pickerProps}
-        is24Hour={false}
-        onValueChange={(_event, date) => onConfirm(date)}
-        onDismiss={props.onCancel}
-      />
-    );
-  }
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      timeZoneName: timeZone,
+      is24Hour: false,
+      onValueChange: (_event, date) => onConfirm(date),
+      onDismiss: () => onCancel(),
+    });
+    return (): void => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, value, timeZone]);
+  return null;
+}
+
+function IosPicker(props: DateTimePickerProps): ReactNode {
+  const [value, setValue] = useState(props.initialValue);
   return props.renderSheet(
     <NativeDateTimePicker
-      {...pickerProps}
+      mode={props.mode}
+      value={value}
+      timeZoneName={props.timeZone}
       display="spinner"
       locale="en-AU"
       themeVariant={props.isDark ? 'dark' : 'light'}
       onValueChange={(_event, date) => setValue(date)}
+      style={{ alignSelf: 'center' }}
     />,
-    () => onConfirm(value),
+    () => props.onConfirm(value),
   );
 }
+
+/** Mounted while open. Android shows its own dialog; iOS shows wheels inside the app's sheet. */
+export const DateTimePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
