@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { useNavigation, useRoute } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,11 +6,19 @@ import { Screen } from '@/components/ui/Screen';
 import { AppProviders } from './AppProviders';
 
 /** Replaces the root layout after a render error, so it brings its own providers. */
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorBoundary(): ReactNode {
+  const navigation = useNavigation();
+  const { name } = useRoute();
+
+  // The `retry` prop would reopen the link that launched the app, which may be what threw.
+  function remountRootLayout(): void {
+    navigation.dispatch({ type: 'RESET', payload: { routes: [{ name }] } });
+  }
+
   return (
     <AppProviders>
       <Screen
-        footer={<Button icon="refresh" label="Reopen Tareline" onPress={() => void retry()} />}
+        footer={<Button icon="refresh" label="Reopen Tareline" onPress={remountRootLayout} />}
       >
         <EmptyState
           icon="alert-circle-outline"
