@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { radius, spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
@@ -28,6 +28,8 @@ export function ConfirmDialog({
   onClose,
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function confirmAndClose(): void {
     onClose();

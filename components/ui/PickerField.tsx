@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { borderWidths, radius, sizes, spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
@@ -27,11 +27,18 @@ export function PickerField({
   onPress,
 }: PickerFieldProps & { valueText: string | undefined; onPress: () => void }): ReactNode {
   const styles = useStyles();
+
+  function openPicker(): void {
+    // Otherwise the previous field regains focus, and scrolls into view, when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FocusTarget ref={ref}>
       <Touchable
         aria-label={valueText ? `${label}: ${valueText}` : label}
-        onPress={onPress}
+        onPress={openPicker}
         style={[styles.field, Boolean(error) && styles.invalid]}
       >
         {icon && <Icon name={icon} />}

@@ -15,6 +15,7 @@ export function ProgressBar({ label, ratio, color = 'success' }: ProgressBarProp
   const percent = Math.round(Math.min(1, Math.max(0, ratio)) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -23,6 +23,7 @@ export function SegmentedProgress({
   const styles = useStyles();
   return (
     <Row
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

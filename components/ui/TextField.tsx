@@ -50,6 +50,8 @@ export function TextField({
         aria-label={label}
         error={Boolean(error)}
         maxLength={props.multiline ? MAX_NOTE_LENGTH : MAX_NAME_LENGTH}
+        // An iOS number pad has no return key unless one is named.
+        returnKeyType={props.multiline ? undefined : 'done'}
         secureTextEntry={secureTextEntry && !isRevealed}
         left={
           icon && (

@@ -21,7 +21,7 @@ export function Tile({ icon, text, tone = 'primary', round }: TileProps): ReactN
       {icon ? (
         <Icon name={icon} color={`${tone}Text`} />
       ) : (
-        <Text variant="item" color={`${tone}Text`}>
+        <Text variant="item" color={`${tone}Text`} allowFontScaling={false}>
           {text}
         </Text>
       )}
