@@ -5,7 +5,7 @@ import {
   type Theme,
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   configureFonts,
@@ -56,10 +56,13 @@ const DARK_THEME = buildTheme(darkColors, MD3DarkTheme, DarkTheme);
 
 /** One palette feeds the UI kit, Paper and navigation. It follows the device until the user chooses. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const { appearance } = useStore(useRuntime().preferencesStore);
+  const { preferencesStore, services } = useRuntime();
+  const { appearance } = useStore(preferencesStore);
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const theme = isDark ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => services.systemAppearance.setColorScheme(appearance), [services, appearance]);
 
   return (
     <ColorsContext value={theme.colors}>

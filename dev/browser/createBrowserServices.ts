@@ -46,6 +46,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     createPushGateway: createSyncPushGateway,
     location: createFakeLocation(),
     links: { openUrl: async (url) => void window.open(url) },
+    systemAppearance: { setColorScheme: () => undefined },
     SignaturePad: BrowserSignaturePad,
     DateTimePicker: BrowserDateTimePicker,
   };

@@ -21,6 +21,7 @@ import type { PushGateway } from '@/services/push/pushGateway';
 import type { Session } from '@/services/session/session';
 import type { LocationProvider } from './location';
 import type { Links } from './links';
+import type { SystemAppearance } from './systemAppearance';
 
 export interface SignInExtensionProps {
   onSignIn: (credentials: Credentials) => void;
@@ -50,6 +51,7 @@ export interface AppServices {
   createPushGateway: (session: Session) => PushGateway;
   location: LocationProvider;
   links: Links;
+  systemAppearance: SystemAppearance;
   SignaturePad: ComponentType<SignaturePadProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SignInExtension?: ComponentType<SignInExtensionProps>;

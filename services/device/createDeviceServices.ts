@@ -20,6 +20,7 @@ import { googleMaps } from './MapView';
 import { createSyncPushGateway } from '@/services/push/syncPushGateway';
 import { expoLocation } from './location';
 import { expoLinks } from './links';
+import { deviceAppearance } from './systemAppearance';
 
 export function createDeviceServices(apiUrl: string): AppServices {
   return {
@@ -43,6 +44,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     createPushGateway: createSyncPushGateway,
     location: expoLocation,
     links: expoLinks,
+    systemAppearance: deviceAppearance,
     SignaturePad,
     DateTimePicker,
   };

@@ -46,6 +46,7 @@ export function createTestDevice(serviceOverrides = {}) {
       createPushGateway: createSyncPushGateway,
       location: createFakeLocation(),
       links: { openUrl: jest.fn(async () => undefined) },
+      systemAppearance: { setColorScheme: jest.fn() },
       SignaturePad: FakeSignaturePad,
       DateTimePicker: FakeDateTimePicker,
       ...serviceOverrides,
