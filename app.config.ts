@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_NAVY = '#0D3150';
+/** Android draws only the alpha channel of a notification's icon. */
+const NOTIFICATION_ICON = './assets/notification-icon.png';
 const BACKGROUND_LOCATION_USAGE =
   'While you are on shift, Tareline shares your location with your allocators and records waiting time, even with the screen locked.';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
@@ -21,8 +23,12 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: BRAND_NAVY },
     // A restored backup would replay another phone's outbox and cache.
     allowBackup: false,
-    // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Without it, Android 12 and later may deliver a scheduled rest warning late.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
   },
   // The map view crashes without a key, so the Board checks this before it mounts one.
   extra: {
@@ -32,7 +38,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: BRAND_NAVY }],
     [
       'expo-location',
       {
@@ -43,6 +50,7 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],

@@ -10,11 +10,18 @@ beforeAll(() => {
   modResults = JSON.parse(output)._internal.modResults;
 });
 
-test('declares the Android permissions that background tracking needs', () => {
-  const permissions = modResults.android.manifest.manifest['uses-permission']
+function listAndroidPermissions() {
+  return modResults.android.manifest.manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']);
-  expect(permissions).toEqual(
+}
+
+test('declares the Android permission for exact rest warnings', () => {
+  expect(listAndroidPermissions()).toContain('android.permission.SCHEDULE_EXACT_ALARM');
+});
+
+test('declares the Android permissions that background tracking needs', () => {
+  expect(listAndroidPermissions()).toEqual(
     expect.arrayContaining([
       'android.permission.ACCESS_COARSE_LOCATION',
       'android.permission.ACCESS_FINE_LOCATION',
