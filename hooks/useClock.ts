@@ -2,10 +2,11 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { getLocalDate } from '@/utils/dateFormat';
 import { useTimeZone } from './session/useAccount';
 import { useServices } from './useRuntime';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 const TICK_INTERVAL_MS = 1000;
 /** Every time zone's midnight falls on a quarter hour. */
-const DATE_RESOLUTION_MS = 15 * 60_000;
+const DATE_RESOLUTION_MS = 15 * MS_PER_MINUTE;
 
 function subscribeToTicks(listener: () => void): () => void {
   const timer = setInterval(listener, TICK_INTERVAL_MS);

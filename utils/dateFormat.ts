@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
+import { MINUTES_PER_HOUR } from '@/server/src/domain/time';
 
-/** The fixed locale keeps month names and digits the same on every phone. */
+/** For en-US luxon uses its own month and day names; Hermes on iOS returns none through Intl. */
 export function parseInZone(iso: string, timeZone: string): DateTime {
   return DateTime.fromISO(iso, { zone: timeZone, locale: 'en-US' });
 }
@@ -48,8 +49,8 @@ export function formatDayAndTime(instant: string, timeZone: string, today: strin
 /** Examples: "25 min", "2 h", "1 h 34 min". */
 export function formatDuration(totalMinutes: number): string {
   const roundedMinutes = Math.max(0, Math.round(totalMinutes));
-  const hours = Math.floor(roundedMinutes / 60);
-  const minutes = roundedMinutes % 60;
+  const hours = Math.floor(roundedMinutes / MINUTES_PER_HOUR);
+  const minutes = roundedMinutes % MINUTES_PER_HOUR;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }

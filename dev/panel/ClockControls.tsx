@@ -6,9 +6,9 @@ import { formatDuration } from '@/utils/dateFormat';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { advanceClock, type DevStore } from '../controls/devState';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 const STEP_MINUTES = [1, 15, 30, 60, 300];
-const MS_PER_MINUTE = 60_000;
 
 export function ClockControls({ store }: { store: DevStore }): ReactNode {
   const offsetMinutes = useStore(store, (state) => state.clockOffsetMs / MS_PER_MINUTE);

@@ -15,9 +15,10 @@ export interface SignaturePadProps {
 }
 
 const CANVAS_ONLY_CSS = `
-  body, html { height: 100%; }
-  .m-signature-pad { height: 100%; margin: 0; border: none; box-shadow: none; }
-  .m-signature-pad--body { inset: 0; border: none; }
+  .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas {
+    border: none;
+    box-shadow: none;
+  }
   .m-signature-pad--footer { display: none; }
 `;
 

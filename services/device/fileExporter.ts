@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { prepareFile } from './fileStore';
 
 /** `path` is relative to the cache directory. The recipient sees its last segment as the file name. */
 export interface FileExporter {
@@ -14,12 +15,6 @@ const A4_SIZE_POINTS = { width: 595, height: 842 };
 /** iOS only. Android takes its margins from the page rule of the style sheet. */
 const MARGIN_POINTS = { top: 34, right: 34, bottom: 34, left: 34 };
 
-function prepareFile(path: string): File {
-  const file = new File(Paths.cache, path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
-}
-
 export const expoFileExporter: FileExporter = {
   readBase64: (uri) => new File(uri).base64(),
 
@@ -31,13 +26,13 @@ export const expoFileExporter: FileExporter = {
       // Android otherwise applies the phone's font scale to the page.
       textZoom: 100,
     });
-    const file = prepareFile(path);
+    const file = prepareFile(Paths.cache, path);
     await new File(printed.uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
   async shareCsv(path, bytes) {
-    const file = prepareFile(path);
+    const file = prepareFile(Paths.cache, path);
     file.write(bytes);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },

@@ -20,17 +20,18 @@ declare global {
   }
 }
 
+/** Creates the parent directories of `path`, and returns its file. */
+export function prepareFile(root: Directory, path: string): File {
+  const file = new File(root, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
 export function createExpoFileStore(root: Directory): FileStore {
-  function prepareFile(path: string): File {
-    const file = new File(root, path);
-    file.parentDirectory.create({ intermediates: true, idempotent: true });
-    return file;
-  }
-
-  function deleteIfPresent(entry: File | Directory): void {
-    if (entry.exists) entry.delete();
-  }
-
   return {
     async getUri(path) {
       const file = new File(root, path);
@@ -45,9 +46,10 @@ export function createExpoFileStore(root: Directory): FileStore {
       form.append(field, { uri, name, type: mime });
     },
     copyFromUri: async (sourceUri, path) =>
-      new File(sourceUri).copy(prepareFile(path), { overwrite: true }),
-    writeBytes: async (path, bytes) => prepareFile(path).write(bytes),
-    writeBase64: async (path, base64) => prepareFile(path).write(base64, { encoding: 'base64' }),
+      new File(sourceUri).copy(prepareFile(root, path), { overwrite: true }),
+    writeBytes: async (path, bytes) => prepareFile(root, path).write(bytes),
+    writeBase64: async (path, base64) =>
+      prepareFile(root, path).write(base64, { encoding: 'base64' }),
     deleteFile: async (path) => deleteIfPresent(new File(root, path)),
     deleteDirectory: async (directoryPath) => deleteIfPresent(new Directory(root, directoryPath)),
   };
