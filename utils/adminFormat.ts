@@ -27,8 +27,9 @@ export function describeLocation({ address, lat, radiusM }: LocationDetails): st
   return joinDetails(address, lat !== null && `${formatNumber(radiusM)} m fence`);
 }
 
-export function describeTemplate({ type, items }: TemplateDetails): string {
-  return joinDetails(CHECKLIST_TYPE_LABELS[type].label, formatCount(items.length, 'item'));
+export function describeTemplate({ name, type, items }: TemplateDetails): string {
+  const { label } = CHECKLIST_TYPE_LABELS[type];
+  return joinDetails(label !== name && label, formatCount(items.length, 'item'));
 }
 
 function formatPassingRange({ min, max, unit }: ChecklistItem): string {

@@ -14,6 +14,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/services/api/errors';
 import { signIn } from '@/services/api/generated/api';
 import type { Credentials } from '@/services/api/generated/api.schemas';
+import { buildNextFieldProps } from '@/utils/formFocus';
 
 const credentialsSchema = z.object({
   email: z.string().trim().min(1, 'Enter your email'),
@@ -52,9 +53,7 @@ export default function SignInRoute(): ReactNode {
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        {...buildNextFieldProps({ setFocus }, 'password')}
       />
       <PasswordField
         control={control}

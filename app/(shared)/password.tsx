@@ -15,6 +15,7 @@ import { changePassword } from '@/services/api/generated/api';
 import { goBack } from '@/utils/navigation';
 import { newPasswordSchema } from '@/utils/passwordSchema';
 import { showToast } from '@/utils/toast';
+import { buildNextFieldProps } from '@/utils/formFocus';
 
 const passwordChangeSchema = z.object({
   currentPassword: z.string().min(1, 'Enter your current password'),
@@ -61,9 +62,7 @@ export default function PasswordRoute(): ReactNode {
           control={control}
           name="currentPassword"
           label="Current password"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('newPassword')}
+          {...buildNextFieldProps({ setFocus }, 'newPassword')}
         />
         <PasswordField
           isNew

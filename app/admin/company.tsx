@@ -6,11 +6,11 @@ import { TimeZoneField } from '@/components/admin/company/TimeZoneField';
 import { RequirementsFields } from '@/components/jobEditor/RequirementsFields';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Text } from '@/components/ui/Text';
 import { useAdminForm } from '@/hooks/admin/useAdminForm';
 import { useCompany } from '@/hooks/session/useAccount';
 import { companyFormSchema, convertCompanyToForm } from '@/services/admin/companyForm';
 import { findFirstInvalidIndex } from '@/utils/formErrors';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 
 export default function CompanySettingsRoute(): ReactNode {
   const company = useCompany();
@@ -18,6 +18,7 @@ export default function CompanySettingsRoute(): ReactNode {
   const { form, ...actions } = useAdminForm({
     entity: 'companySettingsSave',
     recordId: company.id,
+    record: company,
     storedValues: convertCompanyToForm(company),
     convertToForm: convertCompanyToForm,
     schema: companyFormSchema,
@@ -36,17 +37,13 @@ export default function CompanySettingsRoute(): ReactNode {
         autoCapitalize="words"
       />
       <TimeZoneField control={control} />
-      <Text role="heading" variant="overline" color="muted">
-        Fatigue limits
-      </Text>
+      <SectionHeading>Fatigue limits</SectionHeading>
       <FatigueLimitsField
         control={control}
         expandedIndex={expandedLimitIndex}
         onExpand={setExpandedLimitIndex}
       />
-      <Text role="heading" variant="overline" color="muted">
-        New jobs require
-      </Text>
+      <SectionHeading>New jobs require</SectionHeading>
       <Card>
         <Controller
           control={control}

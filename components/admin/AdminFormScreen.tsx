@@ -8,6 +8,11 @@ import { Text } from '@/components/ui/Text';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import type { AdminFormActions } from '@/hooks/admin/useAdminForm';
 
+const REFUSAL_MESSAGES = {
+  ...ERROR_MESSAGES,
+  version_conflict: 'Someone else changed the same details first. Saving again replaces theirs.',
+};
+
 interface AdminFormScreenProps extends AdminFormActions {
   title: string;
   saveLabel: string;
@@ -32,7 +37,7 @@ export function AdminFormScreen({
           tone="danger"
           icon="alert-circle"
           title="This wasn't saved"
-          message={ERROR_MESSAGES[refusalCode]}
+          message={REFUSAL_MESSAGES[refusalCode]}
         />
       )}
       {discardDraft && (

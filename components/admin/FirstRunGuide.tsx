@@ -8,8 +8,7 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import { useRecords } from '@/hooks/sync/useRecords';
-import type { Records } from '@/services/sync/records';
+import { useRecordList } from '@/hooks/sync/useRecords';
 
 interface SetupStep {
   icon: IconName;
@@ -17,64 +16,79 @@ interface SetupStep {
   detail: string;
   actionLabel: string;
   href: string;
-  isDone: (records: Records) => boolean;
+  /** The list of what has been added, which also offers the CSV import. */
+  listHref?: string;
+  isDone: boolean;
 }
 
-const SETUP_STEPS: SetupStep[] = [
-  {
-    icon: 'bus-outline',
-    title: 'Vehicle',
-    detail: 'Its rego and mass limits',
-    actionLabel: 'Add your first vehicle',
-    href: '/admin/vehicles/create',
-    isDone: ({ vehicles }) => Object.values(vehicles).some(({ archivedAt }) => !archivedAt),
-  },
-  {
-    icon: 'location-outline',
-    title: 'Location',
-    detail: 'Where you load or tip',
-    actionLabel: 'Add your first location',
-    href: '/admin/locations/create',
-    isDone: ({ locations }) => Object.values(locations).some(({ archivedAt }) => !archivedAt),
-  },
-  {
-    icon: 'person-add-outline',
-    title: 'Driver',
-    detail: 'Send them an invite link',
-    actionLabel: 'Invite your first driver',
-    href: '/admin/users/create',
-    isDone: ({ users }) =>
-      Object.values(users).some(({ role, archivedAt }) => role === 'driver' && !archivedAt),
-  },
-  {
-    icon: 'cube-outline',
-    title: 'Job',
-    detail: "Sent to the driver's phone",
-    actionLabel: 'Create your first job',
-    href: '/allocator/jobs/create',
-    isDone: ({ jobs }) => Object.keys(jobs).length > 0,
-  },
-];
+function isActive({ archivedAt }: { archivedAt: string | null }): boolean {
+  return archivedAt === null;
+}
+
+function useSetupSteps(): SetupStep[] {
+  const vehicles = useRecordList('vehicles');
+  const locations = useRecordList('locations');
+  const [driver, secondDriver] = useRecordList('users').filter(
+    (user) => user.role === 'driver' && isActive(user),
+  );
+  const driverQuery = driver && !secondDriver ? `?driverId=${driver.id}` : '';
+  return [
+    {
+      icon: 'bus-outline',
+      title: 'Vehicles',
+      detail: 'Add one, or import a CSV',
+      actionLabel: 'Add your first vehicle',
+      href: '/admin/vehicles/create',
+      listHref: '/admin/vehicles',
+      isDone: vehicles.some(isActive),
+    },
+    {
+      icon: 'location-outline',
+      title: 'Locations',
+      detail: 'Where you load or tip',
+      actionLabel: 'Add your first location',
+      href: '/admin/locations/create',
+      listHref: '/admin/locations',
+      isDone: locations.some(isActive),
+    },
+    {
+      icon: 'person-add-outline',
+      title: 'Drivers',
+      detail: 'Send them an invite link',
+      actionLabel: 'Invite your first driver',
+      href: '/admin/users/create',
+      listHref: '/admin/users',
+      isDone: driver !== undefined,
+    },
+    {
+      icon: 'cube-outline',
+      title: 'First job',
+      detail: "Sent to the driver's phone",
+      actionLabel: 'Create your first job',
+      href: `/allocator/jobs/create${driverQuery}`,
+      // The Board replaces the guide once a job exists.
+      isDone: false,
+    },
+  ];
+}
 
 export function FirstRunGuide(): ReactNode {
-  const remainingSteps = useRecords((records) =>
-    SETUP_STEPS.filter((step) => !step.isDone(records)),
-  );
-  const [nextStep] = remainingSteps;
-  const completedCount = SETUP_STEPS.length - remainingSteps.length;
+  const steps = useSetupSteps();
+  const nextStep = steps.find(({ isDone }) => !isDone);
+  const completedCount = steps.filter(({ isDone }) => isDone).length;
 
   return (
     <Column>
       <Card variant="hero">
         <Text variant="overline" color="muted">
-          {`Getting started · ${completedCount} of ${SETUP_STEPS.length} done`}
+          {`Getting started · ${completedCount} of ${steps.length} done`}
         </Text>
         <Text role="heading" variant="title">
           Get your first load moving
         </Text>
         <SegmentedProgress
           label="Set-up progress"
-          segmentCount={SETUP_STEPS.length}
+          segmentCount={steps.length}
           completedCount={completedCount}
         />
         {nextStep && (
@@ -86,20 +100,17 @@ export function FirstRunGuide(): ReactNode {
           />
         )}
       </Card>
-      {SETUP_STEPS.map((step) => {
-        const isDone = !remainingSteps.includes(step);
-        return (
-          <LinkCard
-            key={step.href}
-            icon={step.icon}
-            tone={isDone ? 'success' : 'primary'}
-            title={step.title}
-            detail={step.detail}
-            trailing={isDone && <Badge tone="success" icon="checkmark" label="Done" />}
-            onPress={() => router.push(step.href)}
-          />
-        );
-      })}
+      {steps.map(({ isDone, ...step }) => (
+        <LinkCard
+          key={step.href}
+          icon={step.icon}
+          tone={isDone ? 'success' : 'primary'}
+          title={step.title}
+          detail={step.detail}
+          trailing={isDone && <Badge tone="success" icon="checkmark" label="Done" />}
+          onPress={() => router.push(step.listHref ?? step.href)}
+        />
+      ))}
     </Column>
   );
 }

@@ -4,11 +4,16 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { REFERENCE_LABELS } from '@/constants/adminLabels';
-import type { ReferenceType } from '@/server/src/domain/referenceData';
 import { capitaliseFirstLetter } from '@/utils/textFormat';
 
-export function MissingRecordScreen({ entityType }: { entityType: ReferenceType }): ReactNode {
-  const { icon, noun } = REFERENCE_LABELS[entityType];
+const LABELS = { ...REFERENCE_LABELS, users: { icon: 'person-outline', noun: 'user' } } as const;
+
+export function MissingRecordScreen({
+  entityType,
+}: {
+  entityType: keyof typeof LABELS;
+}): ReactNode {
+  const { icon, noun } = LABELS[entityType];
   return (
     <Screen header={<StackHeader title={capitaliseFirstLetter(noun)} />}>
       <FirstSyncState>

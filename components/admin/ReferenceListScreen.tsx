@@ -13,13 +13,13 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { REFERENCE_LABELS } from '@/constants/adminLabels';
 import { useRecordList } from '@/hooks/sync/useRecords';
+import { compareNames } from '@/server/src/domain/comparators';
 import { getRecordName, type ReferenceType } from '@/server/src/domain/referenceData';
 import type { SyncedRecord } from '@/services/sync/records';
 import { matchesSearch } from '@/utils/search';
 import { formatNumber, joinDetails } from '@/utils/textFormat';
 
 const ARCHIVED_BADGE: BadgeProps = { tone: 'neutral', label: 'Archived' };
-const nameCollator = new Intl.Collator('en-AU', { numeric: true });
 
 interface ReferenceListScreenProps<Type extends ReferenceType> {
   entityType: Type;
@@ -35,7 +35,7 @@ function compareRecords(
 ): number {
   return (
     Number(first.archivedAt !== null) - Number(second.archivedAt !== null) ||
-    nameCollator.compare(getRecordName(first), getRecordName(second))
+    compareNames(getRecordName(first), getRecordName(second))
   );
 }
 

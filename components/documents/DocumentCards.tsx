@@ -16,7 +16,7 @@ interface DocumentCardsProps {
 /** Holds the viewer and the removal dialog for a set of cards, because list rows keep no state. */
 export function DocumentCards({ children }: DocumentCardsProps): ReactNode {
   const { outbox, services } = useSession();
-  const canRemove = useCurrentUser().role === 'allocator';
+  const { role, isAdmin } = useCurrentUser();
   const [openDocument, setOpenDocument] = useState<Document | null>(null);
   const [documentToRemove, setDocumentToRemove] = useState<Document | null>(null);
 
@@ -29,6 +29,7 @@ export function DocumentCards({ children }: DocumentCardsProps): ReactNode {
   );
 
   function renderCard(document: Document): ReactElement {
+    const canRemove = document.personal ? isAdmin : role === 'allocator';
     return (
       <FileCard
         key={document.id}

@@ -8,6 +8,7 @@ import type { DocumentForm } from '@/hooks/documents/useDocumentForm';
 import { useRecords } from '@/hooks/sync/useRecords';
 import type { DocumentOwnerType } from '@/services/api/generated/api.schemas';
 import { getDocumentOwnerName, listDocumentOwnerIds } from '@/services/documents/documentOwners';
+import { compareNames } from '@/server/src/domain/comparators';
 
 export function DocumentOwnerCard({ control }: { control: Control<DocumentForm> }): ReactNode {
   const {
@@ -20,7 +21,7 @@ export function DocumentOwnerCard({ control }: { control: Control<DocumentForm> 
   const records = useRecords((allRecords) => allRecords);
   const ownerOptions = listDocumentOwnerIds(records, ownerType)
     .map((id) => ({ id, title: getDocumentOwnerName(records, { ownerType, ownerId: id }) }))
-    .sort((first, second) => first.title.localeCompare(second.title));
+    .sort((first, second) => compareNames(first.title, second.title));
 
   function chooseOwnerType(chosenType: DocumentOwnerType): void {
     if (chosenType !== ownerType) setOwnerId('');

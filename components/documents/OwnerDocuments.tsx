@@ -9,6 +9,7 @@ import { useRecords } from '@/hooks/sync/useRecords';
 import type { Document } from '@/services/api/generated/api.schemas';
 import { listOwnerDocuments } from '@/services/documents/documentSelectors';
 import { DocumentCards } from './DocumentCards';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 
 type DocumentOwner = Pick<Document, 'ownerType' | 'ownerId'>;
 
@@ -21,9 +22,7 @@ function DocumentSection({ owner, documents }: DocumentSectionProps): ReactNode 
   const canAttach = useCurrentUser().role === 'allocator';
   return (
     <Column>
-      <Text role="heading" variant="overline" color="muted">
-        Documents
-      </Text>
+      <SectionHeading>Documents</SectionHeading>
       <DocumentCards>{(renderCard) => documents.map(renderCard)}</DocumentCards>
       {documents.length === 0 && <Text color="muted">No documents</Text>}
       {canAttach && (

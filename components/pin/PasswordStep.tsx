@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { PasswordField } from '@/components/auth/PasswordField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { useSession } from '@/hooks/session/useSession';
 import { describeError } from '@/services/api/errors';
@@ -40,15 +40,12 @@ export function PasswordStep({ onAccepted, onCancel }: PasswordStepProps): React
         title="Reset your PIN"
         detail="Enter the password that you sign in with. This needs signal."
       />
-      <FormTextField
+      <PasswordField
         control={control}
         name="password"
         label="Password"
-        icon="lock-closed-outline"
-        secureTextEntry
-        autoCapitalize="none"
+        // Autofill would let whoever holds the phone reset the PIN.
         autoComplete="off"
-        returnKeyType="go"
         onSubmitEditing={() => void submitPassword()}
       />
       <Button

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { PinSettingsCard } from '@/components/pin/PinSettingsCard';
 import { LinkCard } from '@/components/ui/LinkCard';
-import { Text } from '@/components/ui/Text';
 import { ProfileCard } from '@/components/users/ProfileCard';
 import { useCurrentUser } from '@/hooks/session/useAccount';
 import { useServices } from '@/hooks/useRuntime';
 import { PreferencesCard } from './PreferencesCard';
 import { SyncStatusCard } from './SyncStatusCard';
 import { VersionText } from './VersionText';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 
 function DriverWorkLinks(): ReactNode {
   return (
@@ -54,13 +54,9 @@ export function SettingsContent(): ReactNode {
       <ProfileCard user={user} />
       <SyncStatusCard />
       {isDriver && <DriverWorkLinks />}
-      <Text role="heading" variant="section">
-        Preferences
-      </Text>
+      <SectionHeading>Preferences</SectionHeading>
       <PreferencesCard />
-      <Text role="heading" variant="section">
-        Privacy and security
-      </Text>
+      <SectionHeading>Privacy and security</SectionHeading>
       {isDriver && <DriverPrivacyCards />}
       <LinkCard
         icon="key-outline"

@@ -17,6 +17,7 @@ export function ArchiveUserButton({ user }: { user: User }): ReactNode {
       ? "They'll be signed out at once."
       : "They'll be signed out when you're back online.",
     useDriverReleaseNotice(user.id),
+    user.isAdmin && 'Invites and reset links that they sent will stop working.',
     'You can restore them later.',
   ];
   const archiveUser = useSaveAction(() =>
@@ -38,7 +39,7 @@ export function ArchiveUserButton({ user }: { user: User }): ReactNode {
       />
       {isConfirming && (
         <ConfirmDialog
-          title="Archive this user?"
+          title={`Archive ${user.name}?`}
           message={sentences.filter(Boolean).join(' ')}
           confirmLabel="Archive"
           onConfirm={archiveUser}

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Divider } from '@/components/ui/Divider';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import type { UserForm } from '@/hooks/users/useUserForm';
 import { MAX_EMAIL_LENGTH, USER_ROLES, type UserRole } from '@/server/src/domain/accounts';
+import type { UserProfile } from '@/services/api/generated/api.schemas';
 import { formatRole } from '@/utils/userFormat';
+import { buildNextFieldProps } from '@/utils/formFocus';
+
+type UserForm = UseFormReturn<UserProfile>;
 
 const ROLE_OPTIONS = USER_ROLES.map((role) => ({
   value: role,
@@ -31,9 +34,7 @@ export function IdentityFields({ form }: { form: UserForm }): ReactNode {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
+        {...buildNextFieldProps(form, 'email')}
       />
       <FormTextField
         control={form.control}

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { accountLinks, sessions, users } from '../src/db/schema/index.ts';
-import { inviteUser, issueLink, setUserArchived } from './support/accountActions.ts';
+import { inviteUser, issueLink, saveUser, setUserArchived } from './support/accountActions.ts';
 import { test } from './support/fixtures.ts';
 import { connectLive } from './support/liveClient.ts';
 
@@ -67,6 +67,18 @@ describe('invites', () => {
     expect((await acceptLink(anonymous, invite)).body.code).toBe('link_expired');
   });
 
+  test.for([
+    ['expires', 'email', 410],
+    ['keeps', 'name', 200],
+  ])(
+    "%s the link when its user's %s changes",
+    async ([, field, expectedStatus], { anonymous, admin }) => {
+      const invite = await inviteUser(admin);
+      await saveUser(admin, invite.id, { ...invite, [field]: `corrected.${invite[field]}` });
+      expect((await acceptLink(anonymous, invite)).status).toBe(expectedStatus);
+    },
+  );
+
   test('issues no link for an archived user', async ({ admin, company }) => {
     await setUserArchived(admin, company.driver.id, true);
     expect((await admin.post(`/users/${company.driver.id}/links`)).status).toBe(404);
@@ -104,6 +116,26 @@ describe('password reset', () => {
     await acceptLink(anonymous, link);
     expect((await anonymous.post('/auth/login', company.driver)).status).toBe(401);
   });
+
+  test.for([
+    ['is archived', (admin, user) => setUserArchived(admin, user.id, true)],
+    [
+      'loses the admin flag',
+      (admin, user) => saveUser(admin, user.id, { ...user, isAdmin: false }),
+    ],
+  ])(
+    'expires only the links of an issuer who %s',
+    async ([, revokeIssuer], { anonymous, admin, allocator: issuer }) => {
+      await saveUser(admin, issuer.user.id, { ...issuer.user, isAdmin: true });
+      const issuerLink = await issueLink(issuer, admin.user.id);
+      const otherLink = await inviteUser(admin);
+
+      await revokeIssuer(admin, issuer.user);
+
+      expect((await acceptLink(anonymous, issuerLink)).body.code).toBe('link_expired');
+      expect((await acceptLink(anonymous, otherLink)).status).toBe(200);
+    },
+  );
 
   test('ends the earlier sessions and sockets', async ({ server, anonymous, admin, driver }) => {
     const live = await connectLive(server.url, driver);

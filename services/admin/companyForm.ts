@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { findFatigueLimitProblems } from '@/server/src/domain/companySettings';
+import { MINUTES_PER_HOUR } from '@/server/src/domain/time';
 import type {
   CompanySettings,
   FatigueLimit,
@@ -19,7 +20,7 @@ const durationSchema = z
     if (hours === 0 && minutes === 0) {
       context.addIssue({ code: 'custom', path: ['hours'], message: 'Enter hours or minutes' });
     }
-    return hours * 60 + minutes;
+    return hours * MINUTES_PER_HOUR + minutes;
   });
 
 export const fatigueLimitFormSchema = z.object({
@@ -47,7 +48,10 @@ export const companyFormSchema = z.object({
 export type CompanyForm = z.input<typeof companyFormSchema>;
 
 function splitDuration(totalMinutes: number): z.input<typeof durationSchema> {
-  return { hours: String(Math.floor(totalMinutes / 60)), minutes: String(totalMinutes % 60) };
+  return {
+    hours: String(Math.floor(totalMinutes / MINUTES_PER_HOUR)),
+    minutes: String(totalMinutes % MINUTES_PER_HOUR),
+  };
 }
 
 export function convertLimitToForm(limit: FatigueLimit): CompanyForm['fatigueLimits'][number] {

@@ -39,11 +39,13 @@ export function allowBlankText<Value>(
     .pipe(schema.nullable());
 }
 
+export type UniqueNameCheck = (name: string, context: z.RefinementCtx) => void;
+
 /** A refinement that refuses the rego or name of another of `records`. */
 export function createUniqueNameCheck(
   records: (NamedRecord & { id: string; archivedAt: string | null })[],
   recordId: string | undefined,
-): (name: string, context: z.RefinementCtx) => void {
+): UniqueNameCheck {
   return (name, context) => {
     const conflict = findNameConflict(records, recordId, name);
     if (!conflict) return;

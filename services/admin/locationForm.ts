@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { parseCoordinates } from '@/server/src/domain/coordinateParsing';
 import { DEFAULT_FENCE_RADIUS_M, parseFenceRadiusM } from '@/server/src/domain/fenceRadius';
-import type { Location, LocationDetails } from '@/services/api/generated/api.schemas';
+import type { LocationDetails } from '@/services/api/generated/api.schemas';
 import {
   allowBlankText,
   createParsedTextSchema,
   createRequiredTextSchema,
-  createUniqueNameCheck,
+  type UniqueNameCheck,
 } from './formFields';
+import type { ReferenceFormDefinition } from './referenceForm';
 
 export interface LocationForm {
   name: string;
@@ -16,22 +17,12 @@ export interface LocationForm {
   radiusM: string;
 }
 
-export const BLANK_LOCATION_FORM: LocationForm = {
-  name: '',
-  address: '',
-  coordinates: '',
-  radiusM: String(DEFAULT_FENCE_RADIUS_M),
-};
-
-export function createLocationSchema(
-  locations: Location[],
-  locationId: string | undefined,
+function createLocationSchema(
+  checkNameIsUnique: UniqueNameCheck,
 ): z.ZodType<LocationDetails, LocationForm> {
   return z
     .object({
-      name: createRequiredTextSchema('Enter a name').superRefine(
-        createUniqueNameCheck(locations, locationId),
-      ),
+      name: createRequiredTextSchema('Enter a name').superRefine(checkNameIsUnique),
       address: z.string().trim(),
       coordinates: allowBlankText(createParsedTextSchema(parseCoordinates)),
       radiusM: createParsedTextSchema(parseFenceRadiusM),
@@ -48,7 +39,20 @@ export function formatCoordinatesField({ lat, lng }: Pick<LocationDetails, 'lat'
   return lat === null || lng === null ? '' : `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
 }
 
-export function convertLocationToForm(location: LocationDetails): LocationForm {
+function convertLocationToForm(location: LocationDetails): LocationForm {
   const { name, address, radiusM } = location;
   return { name, address, coordinates: formatCoordinatesField(location), radiusM: String(radiusM) };
 }
+
+export const LOCATION_FORM: ReferenceFormDefinition<'locationSave', LocationForm> = {
+  entity: 'locationSave',
+  entityType: 'locations',
+  blankValues: {
+    name: '',
+    address: '',
+    coordinates: '',
+    radiusM: String(DEFAULT_FENCE_RADIUS_M),
+  },
+  convertToForm: convertLocationToForm,
+  createSchema: createLocationSchema,
+};

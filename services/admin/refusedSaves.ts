@@ -22,5 +22,6 @@ export function findAdminFormHref(item: OutboxItem): string | null {
   if (hasEntity(item, 'templateSave')) {
     return buildEditHref('checklistTemplates', item.payload.recordId);
   }
+  if (hasEntity(item, 'userSave')) return `/admin/users/${item.payload.recordId}/edit`;
   return hasEntity(item, 'companySettingsSave') ? '/admin/company' : null;
 }

@@ -6,15 +6,16 @@ import {
   type ChecklistType,
 } from '@/server/src/domain/checklists';
 import { findChecklistItemProblems } from '@/server/src/domain/checklistTemplates';
-import type { ChecklistTemplate, TemplateDetails } from '@/services/api/generated/api.schemas';
+import type { TemplateDetails } from '@/services/api/generated/api.schemas';
 import { createTypedNumberSchema } from '@/utils/formSchemas';
 import { generateId } from '@/utils/ids';
 import {
   addFieldProblems,
   allowBlankText,
   createRequiredTextSchema,
-  createUniqueNameCheck,
+  type UniqueNameCheck,
 } from './formFields';
+import type { ReferenceFormDefinition } from './referenceForm';
 
 /** Holds the fields of every kind, so that changing the kind and back loses nothing. */
 interface ItemForm extends Pick<ChecklistItem, 'id' | 'prompt' | 'kind' | 'critical'> {
@@ -29,8 +30,6 @@ export interface TemplateForm {
   type: ChecklistType;
   items: ItemForm[];
 }
-
-export const BLANK_TEMPLATE_FORM: TemplateForm = { name: '', type: 'load_restraint', items: [] };
 
 const boundSchema = allowBlankText(createTypedNumberSchema()).transform(
   (value) => value ?? undefined,
@@ -57,14 +56,11 @@ export const itemSchema: z.ZodType<ChecklistItem, ItemForm> = z
     return item.kind === 'bool' ? { ...item, expectedValue } : item;
   });
 
-export function createTemplateSchema(
-  templates: ChecklistTemplate[],
-  templateId: string | undefined,
+function createTemplateSchema(
+  checkNameIsUnique: UniqueNameCheck,
 ): z.ZodType<TemplateDetails, TemplateForm> {
   return z.object({
-    name: createRequiredTextSchema('Enter a name').superRefine(
-      createUniqueNameCheck(templates, templateId),
-    ),
+    name: createRequiredTextSchema('Enter a name').superRefine(checkNameIsUnique),
     type: z.enum(CHECKLIST_TYPES),
     items: z.array(itemSchema).min(1, 'Add at least one item'),
   });
@@ -77,6 +73,14 @@ export function createItemForm(item: Partial<ChecklistItem> = {}): ItemForm {
   return { id, prompt, kind, critical, expectedValue, min: String(min), max: String(max), unit };
 }
 
-export function convertTemplateToForm({ name, type, items }: TemplateDetails): TemplateForm {
+function convertTemplateToForm({ name, type, items }: TemplateDetails): TemplateForm {
   return { name, type, items: items.map(createItemForm) };
 }
+
+export const TEMPLATE_FORM: ReferenceFormDefinition<'templateSave', TemplateForm> = {
+  entity: 'templateSave',
+  entityType: 'checklistTemplates',
+  blankValues: { name: '', type: 'load_restraint', items: [] },
+  convertToForm: convertTemplateToForm,
+  createSchema: createTemplateSchema,
+};

@@ -4,14 +4,15 @@ import {
   parseRego,
   parseVehicleMassKg,
 } from '@/server/src/domain/vehicleDetails';
-import type { Vehicle, VehicleDetails } from '@/services/api/generated/api.schemas';
+import type { VehicleDetails } from '@/services/api/generated/api.schemas';
 import {
   addFieldProblems,
   allowBlankText,
   createParsedTextSchema,
   createRequiredTextSchema,
-  createUniqueNameCheck,
+  type UniqueNameCheck,
 } from './formFields';
+import type { ReferenceFormDefinition } from './referenceForm';
 
 interface LimitFields {
   gmlKg: string;
@@ -36,15 +37,14 @@ const axleGroupSchema = z
   .object({ name: createRequiredTextSchema('Name the group, like Steer'), ...limitsShape })
   .transform((group) => ({ ...group, cmlKg: group.cmlKg ?? group.gmlKg }));
 
-export function createVehicleSchema(
-  vehicles: Vehicle[],
-  vehicleId: string | undefined,
+function createVehicleSchema(
+  checkNameIsUnique: UniqueNameCheck,
 ): z.ZodType<VehicleDetails, VehicleForm> {
   return z
     .object({
       rego: createRequiredTextSchema('Enter the rego')
         .pipe(createParsedTextSchema(parseRego))
-        .superRefine(createUniqueNameCheck(vehicles, vehicleId)),
+        .superRefine(checkNameIsUnique),
       configuration: createRequiredTextSchema('Enter the configuration, like Truck and dog'),
       ...limitsShape,
       cmlEnrolled: z.boolean(),
@@ -62,7 +62,7 @@ function convertLimitsToFields({ gmlKg, cmlKg }: { gmlKg: number; cmlKg: number 
   return { gmlKg: String(gmlKg), cmlKg: cmlKg === gmlKg ? '' : String(cmlKg) };
 }
 
-export function convertVehicleToForm(vehicle: VehicleDetails): VehicleForm {
+function convertVehicleToForm(vehicle: VehicleDetails): VehicleForm {
   return {
     rego: vehicle.rego,
     configuration: vehicle.configuration,
@@ -76,12 +76,18 @@ export function convertVehicleToForm(vehicle: VehicleDetails): VehicleForm {
   };
 }
 
-export const BLANK_VEHICLE_FORM: VehicleForm = {
-  rego: '',
-  configuration: '',
-  gmlKg: '',
-  cmlKg: '',
-  cmlEnrolled: false,
-  tareKg: '',
-  axleGroups: [],
+export const VEHICLE_FORM: ReferenceFormDefinition<'vehicleSave', VehicleForm> = {
+  entity: 'vehicleSave',
+  entityType: 'vehicles',
+  blankValues: {
+    rego: '',
+    configuration: '',
+    gmlKg: '',
+    cmlKg: '',
+    cmlEnrolled: false,
+    tareKg: '',
+    axleGroups: [],
+  },
+  convertToForm: convertVehicleToForm,
+  createSchema: createVehicleSchema,
 };

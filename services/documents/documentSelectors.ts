@@ -3,9 +3,10 @@ import { compareRunOrder } from '@/server/src/domain/runs';
 import type { Document, DocumentOwnerType, Job } from '@/services/api/generated/api.schemas';
 import type { Records } from '@/services/sync/records';
 import { findOpenShift } from '@/services/sync/selectors';
+import { compareNames } from '@/server/src/domain/comparators';
 
 function compareTitles(first: Document, second: Document): number {
-  return first.title.localeCompare(second.title);
+  return compareNames(first.title, second.title);
 }
 
 /** Loads that were created together share their files; a driver needs each file listed once. */

@@ -1,10 +1,11 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import type { Session } from '@/services/session/session';
 
 export const MIN_PIN_LENGTH = 4;
 export const MAX_PIN_LENGTH = 6;
 export const MAX_PIN_ATTEMPTS = 5;
-export const PIN_LOCKOUT_MS = 5 * 60_000;
+export const PIN_LOCKOUT_MS = 5 * MS_PER_MINUTE;
 
 const PIN_PATTERN = new RegExp(`^\\d{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}$`);
 const NO_FAILURES = { failedAttemptCount: 0, lockedUntil: null };

@@ -68,7 +68,7 @@ async function followFirstRunGuide(app) {
   );
   for (const name of ['Share link', 'Done', 'Create your first job']) await app.tap(name);
 
-  for (const name of [/^Driver:/, /^First Driver/, /^Pickup:/, /^East Quarry/]) await app.tap(name);
+  for (const name of [/^Pickup:/, /^East Quarry/]) await app.tap(name);
   await submitForm(
     app,
     { Customer: 'Metro Paving', Product: 'Sand', Quantity: '12' },

@@ -70,3 +70,13 @@ test('the pre-start in use has no Archive button', async () => {
   expect(await screen.findByText('Every shift needs a pre-start')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Archive' })).toBeNull();
 });
+
+test('tapping an item opens the editor with that item expanded', async () => {
+  const { app } = await launchAdminApp(
+    ({ prestartTemplate }) => `/admin/checklists/${prestartTemplate.id}`,
+  );
+
+  await app.tap(/Are the mirrors clean/);
+
+  expect(await screen.findByLabelText('Question')).toHaveDisplayValue('Are the mirrors clean?');
+});

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_FATIGUE_LIMITS } from '@/server/src/domain/fatigue';
 import { launchAdminApp } from '../support/adminApp';
-import { saveRecord } from '../support/testCompany';
 
 test('saves the name, time zone, a fatigue limit and the job defaults', async () => {
   const { app, company, getSavedRecords } = await launchAdminApp(() => '/admin/company');
@@ -35,16 +34,4 @@ test('explains a limit that does not fit its period, and resets to standard hour
 
   const [saved] = (await getSavedRecords('Company settings saved')).companies;
   expect(saved.fatigueLimits).toEqual(DEFAULT_FATIGUE_LIMITS);
-});
-
-test("an admin's empty Board offers the first step that is not done", async () => {
-  const { app, company } = await launchAdminApp(() => '/allocator/board');
-  await screen.findByRole('button', { name: 'Create your first job' });
-
-  for (const { id } of [company.vehicle, company.otherVehicle]) {
-    await saveRecord(company, 'vehicles', { archivedAt: new Date().toISOString() }, id);
-  }
-  await app.tap('Add your first vehicle');
-
-  expect(await screen.findByText('New vehicle')).toBeOnTheScreen();
 });

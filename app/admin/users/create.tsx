@@ -1,4 +1,6 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Headers';
@@ -6,21 +8,25 @@ import { Screen } from '@/components/ui/Screen';
 import { InviteReadyScreen } from '@/components/users/InviteReadyScreen';
 import { IdentityFields, RoleFields } from '@/components/users/UserFields';
 import { useSession } from '@/hooks/session/useSession';
-import { useRecord } from '@/hooks/sync/useRecords';
-import { useUserForm } from '@/hooks/users/useUserForm';
+import { useRecord, useRecordList } from '@/hooks/sync/useRecords';
+import { useDraftAutosave } from '@/hooks/useDraft';
+import { BLANK_USER_FORM, createUserSchema } from '@/services/admin/userForm';
 import { describeError, hasErrorCode } from '@/services/api/errors';
 import { issueAccountLink, saveUser } from '@/services/api/generated/api';
 import type { AccountLink, UserProfile } from '@/services/api/generated/api.schemas';
 import { generateId } from '@/utils/ids';
 
 const DRAFT_KEY = 'userInvite';
-const EMPTY_PROFILE: UserProfile = { name: '', email: '', role: 'driver', isAdmin: false };
 
 export default function InviteUserRoute(): ReactNode {
   const { api, drafts, recordCache } = useSession();
   // One id for every submission, so a retry after a lost response updates the same user.
   const [userId] = useState(generateId);
-  const form = useUserForm(userId, DRAFT_KEY, EMPTY_PROFILE);
+  const form = useForm({
+    defaultValues: drafts.read<UserProfile>(DRAFT_KEY) ?? BLANK_USER_FORM,
+    resolver: zodResolver(createUserSchema(useRecordList('users'), userId)),
+  });
+  useDraftAutosave(DRAFT_KEY, form);
   const [link, setLink] = useState<AccountLink>();
   const user = useRecord('users', userId);
   const errorMessage = form.formState.errors.root?.message;

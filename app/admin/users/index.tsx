@@ -14,6 +14,7 @@ import { useRecordList } from '@/hooks/sync/useRecords';
 import type { User } from '@/services/api/generated/api.schemas';
 import { matchesSearch } from '@/utils/search';
 import { formatRole } from '@/utils/userFormat';
+import { compareNames } from '@/server/src/domain/comparators';
 
 const FILTER_OPTIONS = [
   { value: 'current', label: 'Current' },
@@ -34,7 +35,7 @@ export default function UsersRoute(): ReactNode {
   const users = useRecordList('users')
     .filter((user) => matchesFilter(user, filter))
     .filter((user) => matchesSearch(query, [user.name, user.email, formatRole(user)]))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareNames(first.name, second.name));
 
   return (
     <Screen

@@ -10,6 +10,7 @@ import { createItemForm } from '@/services/admin/templateForm';
 import { formatCount } from '@/utils/textFormat';
 import { ItemCard } from './ItemCard';
 import type { TemplateControl } from './ItemFields';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 
 interface ItemListFieldProps {
   control: TemplateControl;
@@ -45,11 +46,11 @@ export function ItemListField({
 
   return (
     <>
-      <Text role="heading" variant="overline" color="muted">
+      <SectionHeading>
         {fields.length === 0
           ? 'Items'
           : `${formatCount(fields.length, 'item')} · asked in this order`}
-      </Text>
+      </SectionHeading>
       {fields.map(({ id }, index) => (
         <ItemCard
           key={id}

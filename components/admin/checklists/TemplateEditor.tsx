@@ -1,18 +1,14 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Banner } from '@/components/ui/Banner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { CHECKLIST_TYPE_LABELS } from '@/constants/adminLabels';
-import { useAdminForm } from '@/hooks/admin/useAdminForm';
+import { useReferenceForm } from '@/hooks/admin/useReferenceForm';
 import { useRecord, useRecordList } from '@/hooks/sync/useRecords';
 import { CHECKLIST_TYPES } from '@/server/src/domain/checklists';
 import { listReplacedTemplates } from '@/server/src/domain/checklistTemplates';
-import {
-  BLANK_TEMPLATE_FORM,
-  convertTemplateToForm,
-  createTemplateSchema,
-} from '@/services/admin/templateForm';
+import { TEMPLATE_FORM } from '@/services/admin/templateForm';
 import { findFirstInvalidIndex } from '@/utils/formErrors';
 import { AdminFormScreen } from '../AdminFormScreen';
 import { ItemListField } from './ItemListField';
@@ -23,28 +19,34 @@ const TYPE_OPTIONS = CHECKLIST_TYPES.map((id) => ({
   detail: CHECKLIST_TYPE_LABELS[id].usage,
 }));
 
-export function TemplateEditor({ templateId }: { templateId?: string }): ReactNode {
+interface TemplateEditorProps {
+  templateId?: string;
+  /** The item that is expanded and focused when the form opens. */
+  initialItemIndex?: number | null;
+}
+
+export function TemplateEditor({
+  templateId,
+  initialItemIndex = null,
+}: TemplateEditorProps): ReactNode {
   const templates = useRecordList('checklistTemplates');
   const template = useRecord('checklistTemplates', templateId);
-  const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
-  const { form, ...actions } = useAdminForm({
-    entity: 'templateSave',
-    recordId: templateId,
-    storedValues: template ? convertTemplateToForm(template) : BLANK_TEMPLATE_FORM,
-    convertToForm: convertTemplateToForm,
-    schema: createTemplateSchema(templates, templateId),
-    savedMessage: 'Checklist saved',
-    onInvalid: (errors) => setExpandedIndex(findFirstInvalidIndex(errors.items)),
-  });
-  const { control } = form;
+  const [expandedIndex, setExpandedIndex] = useState(initialItemIndex);
+  const { form, ...screenProps } = useReferenceForm(TEMPLATE_FORM, templateId, (errors) =>
+    setExpandedIndex(findFirstInvalidIndex(errors.items)),
+  );
+  const { control, setFocus } = form;
+  useEffect(() => {
+    if (initialItemIndex !== null) setFocus(`items.${initialItemIndex}.prompt`);
+  }, [initialItemIndex, setFocus]);
+
   const { value: type, onChange: changeType } = useController({ control, name: 'type' }).field;
   const [replacedTemplate] = template ? [] : listReplacedTemplates(templates, { type });
 
   return (
     <AdminFormScreen
-      title={templateId ? 'Edit checklist' : 'New checklist'}
-      saveLabel={replacedTemplate ? 'Save and replace' : 'Save checklist'}
-      {...actions}
+      {...screenProps}
+      saveLabel={replacedTemplate ? 'Save and replace' : screenProps.saveLabel}
     >
       <FormTextField
         control={control}

@@ -1,31 +1,14 @@
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useAdminForm } from '@/hooks/admin/useAdminForm';
-import { useRecord, useRecordList } from '@/hooks/sync/useRecords';
-import { createRequiredTextSchema, createUniqueNameCheck } from '@/services/admin/formFields';
+import { useReferenceForm } from '@/hooks/admin/useReferenceForm';
+import { PROJECT_FORM } from '@/services/admin/projectForm';
 import { AdminFormScreen } from '../AdminFormScreen';
 
 export function ProjectEditor({ projectId }: { projectId?: string }): ReactNode {
-  const project = useRecord('projects', projectId);
-  const checkNameIsUnique = createUniqueNameCheck(useRecordList('projects'), projectId);
-  const { form, ...actions } = useAdminForm({
-    entity: 'projectSave',
-    recordId: projectId,
-    storedValues: { name: project?.name ?? '' },
-    convertToForm: ({ name }) => ({ name }),
-    schema: z.object({
-      name: createRequiredTextSchema('Enter a name').superRefine(checkNameIsUnique),
-    }),
-    savedMessage: 'Project saved',
-  });
+  const { form, ...screenProps } = useReferenceForm(PROJECT_FORM, projectId);
 
   return (
-    <AdminFormScreen
-      title={projectId ? 'Edit project' : 'New project'}
-      saveLabel="Save project"
-      {...actions}
-    >
+    <AdminFormScreen {...screenProps}>
       <FormTextField
         control={form.control}
         name="name"
@@ -34,7 +17,7 @@ export function ProjectEditor({ projectId }: { projectId?: string }): ReactNode 
         autoCapitalize="words"
         hint="Drivers see the project's documents on each of its jobs."
         returnKeyType="done"
-        onSubmitEditing={() => actions.saveForm()}
+        onSubmitEditing={() => screenProps.saveForm()}
       />
     </AdminFormScreen>
   );

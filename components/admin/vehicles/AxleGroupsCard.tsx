@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { MAX_AXLE_GROUPS } from '@/server/src/domain/vehicleDetails';
 import type { VehicleForm } from '@/services/admin/vehicleForm';
 import type { VehicleDetails } from '@/services/api/generated/api.schemas';
-import { buildNextFieldProps } from '../nextFieldProps';
+import { buildNextFieldProps } from '@/utils/formFocus';
 import { MassField } from './MassField';
 
 export function AxleGroupsCard({

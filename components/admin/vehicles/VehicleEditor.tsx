@@ -4,36 +4,19 @@ import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useAdminForm } from '@/hooks/admin/useAdminForm';
-import { useRecord, useRecordList } from '@/hooks/sync/useRecords';
-import {
-  BLANK_VEHICLE_FORM,
-  convertVehicleToForm,
-  createVehicleSchema,
-} from '@/services/admin/vehicleForm';
+import { useReferenceForm } from '@/hooks/admin/useReferenceForm';
+import { VEHICLE_FORM } from '@/services/admin/vehicleForm';
+import { buildNextFieldProps } from '@/utils/formFocus';
 import { AdminFormScreen } from '../AdminFormScreen';
-import { buildNextFieldProps } from '../nextFieldProps';
 import { AxleGroupsCard } from './AxleGroupsCard';
 import { MassField } from './MassField';
 
 export function VehicleEditor({ vehicleId }: { vehicleId?: string }): ReactNode {
-  const vehicle = useRecord('vehicles', vehicleId);
-  const { form, ...actions } = useAdminForm({
-    entity: 'vehicleSave',
-    recordId: vehicleId,
-    storedValues: vehicle ? convertVehicleToForm(vehicle) : BLANK_VEHICLE_FORM,
-    convertToForm: convertVehicleToForm,
-    schema: createVehicleSchema(useRecordList('vehicles'), vehicleId),
-    savedMessage: 'Vehicle saved',
-  });
+  const { form, ...screenProps } = useReferenceForm(VEHICLE_FORM, vehicleId);
   const { control } = form;
 
   return (
-    <AdminFormScreen
-      title={vehicleId ? 'Edit vehicle' : 'New vehicle'}
-      saveLabel="Save vehicle"
-      {...actions}
-    >
+    <AdminFormScreen {...screenProps}>
       <FormTextField
         control={control}
         name="rego"

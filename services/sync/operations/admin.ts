@@ -10,6 +10,7 @@ import {
   saveCompanySettings,
   saveLocation,
   saveProject,
+  saveUser,
   saveVehicle,
   setArchived,
 } from '@/services/api/generated/api';
@@ -19,17 +20,20 @@ import type {
   LocationDetails,
   ProjectDetails,
   TemplateDetails,
+  UserProfile,
   VehicleDetails,
 } from '@/services/api/generated/api.schemas';
+import { listChangedFields } from '@/utils/fieldChanges';
 import { capitaliseFirstLetter } from '@/utils/textFormat';
 import type { Records } from '../records';
 import type { OutboxItemDescription, OutboxOperation } from './operation';
 
-/** Creates the record, or replaces all of its details. */
 interface RecordSave<Details> {
   id: string;
   recordId: string;
   details: Details;
+  /** The record as the edit found it. Without it, `details` replaces every stored field. */
+  baseDetails?: Details;
   savedAt: string;
 }
 
@@ -43,6 +47,33 @@ interface ArchiveChange {
 
 function getRecordIds({ recordId }: { recordId: string }): { writes: string[] } {
   return { writes: [recordId] };
+}
+
+function buildSaveBody<Details>({ id, details, baseDetails }: RecordSave<Details>): {
+  mutationId: string;
+  details: Details;
+  baseDetails?: Details;
+} {
+  return { mutationId: id, details, baseDetails };
+}
+
+/** Like the server, keeps the stored value of each field that the save did not edit. */
+function mergeSave<Details extends object>(
+  { details, baseDetails }: RecordSave<Details>,
+  stored: NoInfer<Details> | undefined,
+): Details {
+  if (!stored || !baseDetails) return details;
+  const merged: Details = { ...stored };
+  for (const field of listChangedFields(details, baseDetails)) merged[field] = details[field];
+  return merged;
+}
+
+function applyReferenceSave<Details extends object>(
+  save: RecordSave<Details>,
+  recordsById: Partial<Record<string, NoInfer<Details>>>,
+): Details & { id: string; archivedAt: string | null } {
+  const stored = recordsById[save.recordId];
+  return { id: save.recordId, archivedAt: null, ...stored, ...mergeSave(save, stored) };
 }
 
 function describeChange(
@@ -70,9 +101,9 @@ function archiveReplacedTemplates(
 
 const vehicleSave: OutboxOperation<RecordSave<VehicleDetails>> = {
   kind: 'edit',
-  send: ({ id, recordId, details }, api) => saveVehicle(recordId, { mutationId: id, details }, api),
-  apply: ({ recordId, details }, { vehicles }) => ({
-    vehicles: [{ id: recordId, archivedAt: null, faults: [], ...vehicles[recordId], ...details }],
+  send: (save, api) => saveVehicle(save.recordId, buildSaveBody(save), api),
+  apply: (save, { vehicles }) => ({
+    vehicles: [{ faults: [], ...applyReferenceSave(save, vehicles) }],
   }),
   getRecordIds,
   describe: ({ details }) => describeChange('vehicles', 'details', details),
@@ -80,33 +111,29 @@ const vehicleSave: OutboxOperation<RecordSave<VehicleDetails>> = {
 
 const locationSave: OutboxOperation<RecordSave<LocationDetails>> = {
   kind: 'edit',
-  send: ({ id, recordId, details }, api) =>
-    saveLocation(recordId, { mutationId: id, details }, api),
-  apply: ({ recordId, details }, { locations }) => ({
-    locations: [{ id: recordId, archivedAt: null, ...locations[recordId], ...details }],
-  }),
+  send: (save, api) => saveLocation(save.recordId, buildSaveBody(save), api),
+  apply: (save, { locations }) => ({ locations: [applyReferenceSave(save, locations)] }),
   getRecordIds,
   describe: ({ details }) => describeChange('locations', 'details', details),
 };
 
 const projectSave: OutboxOperation<RecordSave<ProjectDetails>> = {
   kind: 'edit',
-  send: ({ id, recordId, details }, api) => saveProject(recordId, { mutationId: id, details }, api),
-  apply: ({ recordId, details }, { projects }) => ({
-    projects: [{ id: recordId, archivedAt: null, ...projects[recordId], ...details }],
-  }),
+  send: (save, api) => saveProject(save.recordId, buildSaveBody(save), api),
+  apply: (save, { projects }) => ({ projects: [applyReferenceSave(save, projects)] }),
   getRecordIds,
   describe: ({ details }) => describeChange('projects', 'details', details),
 };
 
 const templateSave: OutboxOperation<RecordSave<TemplateDetails>> = {
   kind: 'edit',
-  send: ({ id, recordId, details }, api) =>
-    saveChecklistTemplate(recordId, { mutationId: id, details }, api),
-  apply({ recordId, details, savedAt }, records) {
-    const stored = records.checklistTemplates[recordId];
-    const template = { id: recordId, archivedAt: null, ...stored, ...details };
-    const replacedTemplates = stored ? [] : archiveReplacedTemplates(records, template, savedAt);
+  send: (save, api) => saveChecklistTemplate(save.recordId, buildSaveBody(save), api),
+  apply(save, records) {
+    const isNew = !records.checklistTemplates[save.recordId];
+    const template = applyReferenceSave(save, records.checklistTemplates);
+    const replacedTemplates = isNew
+      ? archiveReplacedTemplates(records, template, save.savedAt)
+      : [];
     return { checklistTemplates: [template, ...replacedTemplates] };
   },
   getRecordIds,
@@ -132,10 +159,10 @@ const archiveChange: OutboxOperation<ArchiveChange> = {
 
 const companySettingsSave: OutboxOperation<RecordSave<CompanySettings>> = {
   kind: 'edit',
-  send: ({ id, details }, api) => saveCompanySettings({ mutationId: id, details }, api),
-  apply({ recordId, details }, { companies }) {
-    const company = companies[recordId];
-    return { companies: company && [{ ...company, ...details }] };
+  send: (save, api) => saveCompanySettings(buildSaveBody(save), api),
+  apply(save, { companies }) {
+    const company = companies[save.recordId];
+    return { companies: company && [{ ...company, ...mergeSave(save, company) }] };
   },
   getRecordIds: ({ recordId, details }) => ({
     writes: [recordId],
@@ -144,12 +171,30 @@ const companySettingsSave: OutboxOperation<RecordSave<CompanySettings>> = {
   describe: () => ({ icon: 'business-outline', title: 'Company settings' }),
 };
 
+const userSave: OutboxOperation<RecordSave<UserProfile>> = {
+  kind: 'edit',
+  send: ({ id, recordId, details, baseDetails }, api) =>
+    saveUser(recordId, { mutationId: id, profile: details, baseProfile: baseDetails }, api),
+  apply(save, { users }) {
+    const user = users[save.recordId];
+    return { users: user && [{ ...user, ...mergeSave(save, user) }] };
+  },
+  // Not the user's id, so that a refused edit never holds back the archiving of that user.
+  getRecordIds: ({ recordId }) => ({ writes: [`userSave.${recordId}`] }),
+  describe: ({ details }) => ({
+    icon: 'person-outline',
+    title: 'User details',
+    detail: details.name,
+  }),
+};
+
 export const adminOperations = {
   vehicleSave,
   locationSave,
   projectSave,
   templateSave,
   companySettingsSave,
+  userSave,
   archiveChange,
 };
 

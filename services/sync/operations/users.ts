@@ -1,5 +1,5 @@
-import { saveUser, setUserArchived, updateUserSettings } from '@/services/api/generated/api';
-import type { UserProfile, UserSettings } from '@/services/api/generated/api.schemas';
+import { setUserArchived, updateUserSettings } from '@/services/api/generated/api';
+import type { UserSettings } from '@/services/api/generated/api.schemas';
 import type { OutboxOperation } from './operation';
 
 const userSettings: OutboxOperation<{ id: string; settings: UserSettings }> = {
@@ -14,21 +14,6 @@ const userSettings: OutboxOperation<{ id: string; settings: UserSettings }> = {
   describe: () => ({ icon: 'settings-outline', title: 'Settings changed' }),
 };
 
-const userProfile: OutboxOperation<{ id: string; userId: string; profile: UserProfile }> = {
-  kind: 'edit',
-  send: ({ id, userId, profile }, api) => saveUser(userId, { mutationId: id, profile }, api),
-  apply({ userId, profile }, records) {
-    const user = records.users[userId];
-    return { users: user && [{ ...user, ...profile }] };
-  },
-  getRecordIds: ({ userId }) => ({ writes: [`userProfile.${userId}`] }),
-  describe: ({ profile }) => ({
-    icon: 'person-outline',
-    title: 'User changed',
-    detail: profile.name,
-  }),
-};
-
 const userArchival: OutboxOperation<{ id: string; userId: string; archivedAt: string | null }> = {
   kind: 'edit',
   send: ({ id, userId, archivedAt }, api) =>
@@ -37,7 +22,6 @@ const userArchival: OutboxOperation<{ id: string; userId: string; archivedAt: st
     const user = records.users[userId];
     return { users: user && [{ ...user, archivedAt }] };
   },
-  // Independent of the profile, so that a refused edit never delays the end of a user's access.
   getRecordIds: ({ userId }) => ({ writes: [userId] }),
   describe: ({ userId, archivedAt }, records) => ({
     icon: 'archive-outline',
@@ -46,4 +30,4 @@ const userArchival: OutboxOperation<{ id: string; userId: string; archivedAt: st
   }),
 };
 
-export const userOperations = { userSettings, userProfile, userArchival };
+export const userOperations = { userSettings, userArchival };

@@ -4,10 +4,10 @@ import { TemplateEditor } from '@/components/admin/checklists/TemplateEditor';
 import { EditGate } from '@/components/admin/EditGate';
 
 export default function EditTemplateRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, itemIndex } = useLocalSearchParams<{ id: string; itemIndex?: string }>();
   return (
     <EditGate entityType="checklistTemplates" recordId={id}>
-      <TemplateEditor templateId={id} />
+      <TemplateEditor templateId={id} initialItemIndex={itemIndex ? Number(itemIndex) : null} />
     </EditGate>
   );
 }

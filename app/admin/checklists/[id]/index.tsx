@@ -28,7 +28,7 @@ export default function TemplateRoute(): ReactNode {
     <ReferenceDetailScreen
       entityType="checklistTemplates"
       record={template}
-      summary={joinDetails(label, usage)}
+      summary={joinDetails(label !== template.name && label, usage)}
       hasArchiveButton={!isMandatory}
       restoreWarning={
         replacedTemplate &&
@@ -47,7 +47,9 @@ export default function TemplateRoute(): ReactNode {
         <Card
           key={item.id}
           padding="md"
-          onPress={() => router.push(buildEditHref('checklistTemplates', id))}
+          onPress={() =>
+            router.push(`${buildEditHref('checklistTemplates', id)}?itemIndex=${index}`)
+          }
         >
           <Row>
             <Tile text={String(index + 1)} />

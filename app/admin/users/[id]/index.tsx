@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { MissingRecordScreen } from '@/components/admin/MissingRecordScreen';
 import { OwnerDocuments } from '@/components/documents/OwnerDocuments';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -9,7 +10,6 @@ import { LinkCard } from '@/components/ui/LinkCard';
 import { Screen } from '@/components/ui/Screen';
 import { ArchiveUserButton } from '@/components/users/ArchiveUserButton';
 import { IssueLinkButton } from '@/components/users/IssueLinkButton';
-import { MissingUserScreen } from '@/components/users/MissingUserScreen';
 import { ProfileCard } from '@/components/users/ProfileCard';
 import { RestoreUserButton } from '@/components/users/RestoreUserButton';
 import { useSession } from '@/hooks/session/useSession';
@@ -57,7 +57,7 @@ export default function UserRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { userId } = useSession();
   const user = useRecord('users', id);
-  if (!user) return <MissingUserScreen />;
+  if (!user) return <MissingRecordScreen entityType="users" />;
 
   const isDriver = user.role === 'driver';
   return (

@@ -24,6 +24,8 @@ export const accountLinks = pgTable(
     tokenHash: text().primaryKey(),
     companyId: uuid().notNull(),
     userId: uuid().notNull(),
+    /** The admin who issued the link. Null for an operator command. */
+    issuerId: uuid(),
     expiresAt: instant().notNull(),
     usedAt: instant(),
   },

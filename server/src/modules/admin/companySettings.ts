@@ -4,9 +4,11 @@ import type { Database } from '../../db/client.ts';
 import { companies } from '../../db/schema/index.ts';
 import { isJobChecklist } from '../../domain/jobPlans.ts';
 import { ApiError } from '../../http/errors.ts';
+import { loadCompanies } from '../companies/records.ts';
 import { loadChecklistTemplates } from '../referenceData/records.ts';
 import type { Mutation } from '../sync/mutation.ts';
-import type { CompanySettings } from './schemas.ts';
+import { mergeDetails, type DetailsSave } from './mergeDetails.ts';
+import { companySettingsSchema, type CompanySettings } from './schemas.ts';
 
 /** Every request's licence check passes the zone to PostgreSQL, so it must know the name too. */
 export async function assertTimeZoneKnown(db: Database, timeZone: string): Promise<void> {
@@ -18,9 +20,11 @@ export async function assertTimeZoneKnown(db: Database, timeZone: string): Promi
 
 export async function saveCompanySettings(
   mutation: Mutation,
-  settings: CompanySettings,
+  save: DetailsSave<CompanySettings>,
 ): Promise<void> {
   const { db, companyId } = mutation;
+  const [stored] = await loadCompanies(mutation);
+  const settings = mergeDetails(companySettingsSchema, stored, save);
   const ids = settings.defaultRequirements.checklistTemplateIds;
   const templates = await loadChecklistTemplates(mutation, { ids });
   if (templates.filter(isJobChecklist).length !== ids.length) {

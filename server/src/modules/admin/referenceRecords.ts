@@ -1,15 +1,21 @@
 import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
 import type { Database } from '../../db/client.ts';
 import { matchRecord } from '../../db/companyRecords.ts';
 import { checklistTemplates, locations, projects, vehicles } from '../../db/schema/index.ts';
 import { findNameConflict, getRecordName, type ReferenceType } from '../../domain/referenceData.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Mutation } from '../sync/mutation.ts';
-import type {
-  LocationDetails,
-  ProjectDetails,
-  TemplateDetails,
-  VehicleDetails,
+import { mergeDetails, type DetailsSave } from './mergeDetails.ts';
+import {
+  locationDetailsSchema,
+  projectDetailsSchema,
+  templateDetailsSchema,
+  vehicleDetailsSchema,
+  type LocationDetails,
+  type ProjectDetails,
+  type TemplateDetails,
+  type VehicleDetails,
 } from './schemas.ts';
 
 export const REFERENCE_TABLES = { vehicles, locations, projects, checklistTemplates };
@@ -21,6 +27,13 @@ interface ReferenceDetails {
   projects: ProjectDetails;
   checklistTemplates: TemplateDetails;
 }
+
+const DETAILS_SCHEMAS: { [Type in ReferenceType]: z.ZodType<ReferenceDetails[Type]> } = {
+  vehicles: vehicleDetailsSchema,
+  locations: locationDetailsSchema,
+  projects: projectDetailsSchema,
+  checklistTemplates: templateDetailsSchema,
+};
 
 /** A vehicle's name is its rego. */
 export function loadRecordNames(
@@ -36,14 +49,20 @@ export function loadRecordNames(
     .where(eq(table.companyId, companyId));
 }
 
-/** Creates the record or replaces its details. `archivedAt` and a vehicle's faults are kept. */
+/** Creates the record or edits its details. `archivedAt` and a vehicle's faults are kept. */
 export async function saveReferenceRecord<Type extends ReferenceType>(
   mutation: Mutation,
   entityType: Type,
   id: string,
-  details: ReferenceDetails[Type],
+  save: DetailsSave<ReferenceDetails[Type]>,
 ): Promise<void> {
   const { db, companyId } = mutation;
+  const table: ReferenceTable = REFERENCE_TABLES[entityType];
+  const [stored] = await db
+    .select()
+    .from(table)
+    .where(matchRecord(table, companyId, id));
+  const details = mergeDetails(DETAILS_SCHEMAS[entityType], stored, save);
   const names = await loadRecordNames(db, companyId, entityType);
   const conflict = findNameConflict(names, id, getRecordName(details));
   if (conflict) {
@@ -51,7 +70,6 @@ export async function saveReferenceRecord<Type extends ReferenceType>(
     throw new ApiError(code, `"${conflict.name}" is used by id ${conflict.id} in ${entityType}`);
   }
 
-  const table: ReferenceTable = REFERENCE_TABLES[entityType];
   const values = { ...details, companyId, id };
   await db
     .insert(table)

@@ -39,9 +39,9 @@ adminRoutes.openapi(
     request: { params, body: describeJsonBody(vehicleSaveSchema) },
   }),
   async (c) => {
-    const { mutationId, details } = c.req.valid('json');
+    const { mutationId, ...save } = c.req.valid('json');
     const result = await runMutation(c.var.scope, mutationId, (mutation) =>
-      saveReferenceRecord(mutation, 'vehicles', c.req.valid('param').id, details),
+      saveReferenceRecord(mutation, 'vehicles', c.req.valid('param').id, save),
     );
     return c.json(result, 200);
   },
@@ -56,9 +56,9 @@ adminRoutes.openapi(
     request: { params, body: describeJsonBody(locationSaveSchema) },
   }),
   async (c) => {
-    const { mutationId, details } = c.req.valid('json');
+    const { mutationId, ...save } = c.req.valid('json');
     const result = await runMutation(c.var.scope, mutationId, (mutation) =>
-      saveReferenceRecord(mutation, 'locations', c.req.valid('param').id, details),
+      saveReferenceRecord(mutation, 'locations', c.req.valid('param').id, save),
     );
     return c.json(result, 200);
   },
@@ -73,9 +73,9 @@ adminRoutes.openapi(
     request: { params, body: describeJsonBody(projectSaveSchema) },
   }),
   async (c) => {
-    const { mutationId, details } = c.req.valid('json');
+    const { mutationId, ...save } = c.req.valid('json');
     const result = await runMutation(c.var.scope, mutationId, (mutation) =>
-      saveReferenceRecord(mutation, 'projects', c.req.valid('param').id, details),
+      saveReferenceRecord(mutation, 'projects', c.req.valid('param').id, save),
     );
     return c.json(result, 200);
   },
@@ -90,9 +90,9 @@ adminRoutes.openapi(
     request: { params, body: describeJsonBody(templateSaveSchema) },
   }),
   async (c) => {
-    const { mutationId, details } = c.req.valid('json');
+    const { mutationId, ...save } = c.req.valid('json');
     const result = await runMutation(c.var.scope, mutationId, (mutation) =>
-      saveChecklistTemplate(mutation, c.req.valid('param').id, details),
+      saveChecklistTemplate(mutation, c.req.valid('param').id, save),
     );
     return c.json(result, 200);
   },
@@ -128,10 +128,10 @@ adminRoutes.openapi(
     request: { body: describeJsonBody(settingsSaveSchema) },
   }),
   async (c) => {
-    const { mutationId, details } = c.req.valid('json');
-    await assertTimeZoneKnown(c.var.scope.db, details.timeZone);
+    const { mutationId, ...save } = c.req.valid('json');
+    await assertTimeZoneKnown(c.var.scope.db, save.details.timeZone);
     const result = await runMutation(c.var.scope, mutationId, (mutation) =>
-      saveCompanySettings(mutation, details),
+      saveCompanySettings(mutation, save),
     );
     return c.json(result, 200);
   },

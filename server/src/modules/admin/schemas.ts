@@ -48,9 +48,9 @@ export const locationDetailsSchema = locationSchema
   .refine(({ lat, lng }) => (lat === null) === (lng === null), 'lat and lng must be set together')
   .openapi('LocationDetails');
 
-const projectDetailsSchema = z.object({ name: nameSchema }).openapi('ProjectDetails');
+export const projectDetailsSchema = z.object({ name: nameSchema }).openapi('ProjectDetails');
 
-const templateDetailsSchema = checklistTemplateSchema
+export const templateDetailsSchema = checklistTemplateSchema
   .omit({ id: true, archivedAt: true })
   .refine(
     ({ items }) => new Set(items.map(({ id }) => id)).size === items.length,
@@ -63,7 +63,7 @@ const templateDetailsSchema = checklistTemplateSchema
   })
   .openapi('TemplateDetails');
 
-const companySettingsSchema = z
+export const companySettingsSchema = z
   .object({
     name: nameSchema,
     timeZone: nameSchema.describe('An IANA time zone name'),
@@ -76,20 +76,23 @@ const companySettingsSchema = z
   })
   .openapi('CompanySettings');
 
-export const vehicleSaveSchema = z.object({ mutationId: idSchema, details: vehicleDetailsSchema });
-export const locationSaveSchema = z.object({
-  mutationId: idSchema,
-  details: locationDetailsSchema,
-});
-export const projectSaveSchema = z.object({ mutationId: idSchema, details: projectDetailsSchema });
-export const templateSaveSchema = z.object({
-  mutationId: idSchema,
-  details: templateDetailsSchema,
-});
-export const settingsSaveSchema = z.object({
-  mutationId: idSchema,
-  details: companySettingsSchema,
-});
+function defineSaveSchema<Schema extends z.ZodType>(
+  details: Schema,
+): z.ZodObject<{
+  mutationId: typeof idSchema;
+  details: Schema;
+  baseDetails: z.ZodOptional<Schema>;
+}> {
+  return z
+    .object({ mutationId: idSchema, details, baseDetails: details.optional() })
+    .describe('With baseDetails, only the fields that differ from it are saved');
+}
+
+export const vehicleSaveSchema = defineSaveSchema(vehicleDetailsSchema);
+export const locationSaveSchema = defineSaveSchema(locationDetailsSchema);
+export const projectSaveSchema = defineSaveSchema(projectDetailsSchema);
+export const templateSaveSchema = defineSaveSchema(templateDetailsSchema);
+export const settingsSaveSchema = defineSaveSchema(companySettingsSchema);
 
 export const referenceTypeSchema = z.enum(REFERENCE_TYPES).openapi('ReferenceType');
 export const archiveChangeSchema = z.object({ mutationId: idSchema, isArchived: z.boolean() });

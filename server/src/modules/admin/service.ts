@@ -5,6 +5,7 @@ import { loadChecklistTemplates } from '../referenceData/records.ts';
 import type { ChecklistTemplate } from '../referenceData/schemas.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import { loadVisibleRecord } from '../sync/recordLoaders.ts';
+import type { DetailsSave } from './mergeDetails.ts';
 import { saveReferenceRecord, updateArchivedAt } from './referenceRecords.ts';
 import type { TemplateDetails } from './schemas.ts';
 
@@ -24,17 +25,15 @@ async function archiveReplacedTemplates(
 export async function saveChecklistTemplate(
   mutation: Mutation,
   id: string,
-  details: TemplateDetails,
+  save: DetailsSave<TemplateDetails>,
 ): Promise<void> {
+  const { type } = save.details;
   const [stored] = await loadChecklistTemplates(mutation, { ids: [id] });
-  if (stored && stored.type !== details.type) {
-    throw new ApiError(
-      'invalid_request',
-      `type must stay ${stored.type}, received ${details.type}`,
-    );
+  if (stored && stored.type !== type) {
+    throw new ApiError('invalid_request', `type must stay ${stored.type}, received ${type}`);
   }
-  await saveReferenceRecord(mutation, 'checklistTemplates', id, details);
-  if (!stored) await archiveReplacedTemplates(mutation, { id, type: details.type });
+  await saveReferenceRecord(mutation, 'checklistTemplates', id, save);
+  if (!stored) await archiveReplacedTemplates(mutation, { id, type });
 }
 
 /** Restoring a pre-start, fatigue or CML template archives the one in use. */

@@ -1,11 +1,11 @@
 import { hash } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 import type { Database, DatabasePool } from '../../db/client.ts';
 import { matchRecord } from '../../db/companyRecords.ts';
 import { accountLinks, companies, users } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildAccountLink, LINK_LIFETIME_DAYS } from '../../domain/accountLinks.ts';
+import { MS_PER_DAY } from '../../domain/time.ts';
 import { ApiError } from '../../http/errors.ts';
 import { runCompanyTransaction } from '../sync/changeLog.ts';
 import { recordUserChange } from '../users/audience.ts';
@@ -17,14 +17,11 @@ import { createSession } from './sessions.ts';
 /** Issues an invite or password-reset link, which replaces the user's earlier links. */
 export async function issueAccountLink(
   db: DatabasePool,
-  { companyId, userId }: { companyId: string; userId: string },
+  { companyId, userId, issuerId }: { companyId: string; userId: string; issuerId?: string },
   now: Date,
 ): Promise<AccountLink> {
   const token = generateLinkToken();
-  const expiresAt = DateTime.fromJSDate(now, { zone: 'utc' })
-    .plus({ days: LINK_LIFETIME_DAYS })
-    .toJSDate()
-    .toISOString();
+  const expiresAt = new Date(now.getTime() + LINK_LIFETIME_DAYS * MS_PER_DAY).toISOString();
 
   await runCompanyTransaction(db, companyId, async (transaction) => {
     const user = await transaction.db.query.users.findFirst({
@@ -33,10 +30,10 @@ export async function issueAccountLink(
     if (!user || user.archivedAt) {
       throw new ApiError('not_found', `No active user has id ${userId}`);
     }
-    await expireAccountLinks(transaction, userId, now.toISOString());
+    await expireAccountLinks(transaction, 'userId', userId, now.toISOString());
     await transaction.db
       .insert(accountLinks)
-      .values({ tokenHash: hashOpaqueToken(token), companyId, userId, expiresAt });
+      .values({ tokenHash: hashOpaqueToken(token), companyId, userId, issuerId, expiresAt });
   });
   return { url: buildAccountLink(token), expiresAt };
 }

@@ -2,8 +2,10 @@ import { and, eq, gt, ne } from 'drizzle-orm';
 import { accountLinks, sessions } from '../../db/schema/index.ts';
 import type { CompanyTransaction } from '../sync/changeLog.ts';
 
+/** Expires the links that were issued for a user (`userId`) or by them (`issuerId`). */
 export async function expireAccountLinks(
   { db, companyId }: CompanyTransaction,
+  column: 'userId' | 'issuerId',
   userId: string,
   now: string,
 ): Promise<void> {
@@ -13,7 +15,7 @@ export async function expireAccountLinks(
     .where(
       and(
         eq(accountLinks.companyId, companyId),
-        eq(accountLinks.userId, userId),
+        eq(accountLinks[column], userId),
         gt(accountLinks.expiresAt, now),
       ),
     );
@@ -39,6 +41,6 @@ export async function revokeAccess(
         keptSessionId ? ne(sessions.id, keptSessionId) : undefined,
       ),
     );
-  await expireAccountLinks(transaction, userId, now);
+  await expireAccountLinks(transaction, 'userId', userId, now);
   transaction.recordChange('users', userId, [userId]);
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 import { sessions } from '../../db/schema/index.ts';
 import type { Clock, Dependencies } from '../../dependencies.ts';
+import { MS_PER_DAY } from '../../domain/time.ts';
 import { ApiError } from '../../http/errors.ts';
 import { loadCaller } from '../access/caller.ts';
 import { runCompanyTransaction } from '../sync/changeLog.ts';
@@ -14,10 +14,7 @@ import type { AuthSession } from './schemas.ts';
 const SESSION_IDLE_DAYS = 90;
 
 function calculateSessionExpiry(clock: Clock): string {
-  return DateTime.fromJSDate(clock.now())
-    .plus({ days: SESSION_IDLE_DAYS })
-    .toJSDate()
-    .toISOString();
+  return new Date(clock.now().getTime() + SESSION_IDLE_DAYS * MS_PER_DAY).toISOString();
 }
 
 async function buildAuthSession(

@@ -25,9 +25,9 @@ userRoutes.openapi(
     responses: mutationResponses,
   }),
   async (c) => {
-    const { mutationId, profile } = c.req.valid('json');
+    const { mutationId, profile, baseProfile } = c.req.valid('json');
     const result = await runMutation(c.var.scope, mutationId, (mutation) =>
-      saveUser(mutation, c.req.valid('param').userId, profile),
+      saveUser(mutation, c.req.valid('param').userId, profile, baseProfile),
     );
     return c.json(result, 200);
   },
@@ -64,8 +64,9 @@ userRoutes.openapi(
   }),
   async (c) => {
     const { db, caller, clock } = c.var.scope;
-    const owner = { companyId: caller.companyId, userId: c.req.valid('param').userId };
-    return c.json(await issueAccountLink(db, owner, clock.now()), 200);
+    const { userId } = c.req.valid('param');
+    const linkRequest = { companyId: caller.companyId, userId, issuerId: caller.userId };
+    return c.json(await issueAccountLink(db, linkRequest, clock.now()), 200);
   },
 );
 

@@ -29,7 +29,7 @@ export const userSchema = z
   })
   .openapi('User');
 
-const userProfileSchema = z
+export const userProfileSchema = z
   .object({ name: nameSchema, email: emailSchema, role: roleSchema, isAdmin: z.boolean() })
   .refine(({ role, isAdmin }) => role === 'allocator' || !isAdmin, {
     path: ['isAdmin'],
@@ -43,7 +43,12 @@ const userSettingsSchema = z
   .openapi('UserSettings');
 
 export const userWriteSchema = z
-  .object({ mutationId: idSchema, profile: userProfileSchema })
+  .object({
+    mutationId: idSchema,
+    profile: userProfileSchema,
+    baseProfile: userProfileSchema.optional(),
+  })
+  .describe('With baseProfile, only the fields that differ from it are saved')
   .openapi('UserWrite');
 
 export const userArchivalSchema = z

@@ -2,16 +2,16 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { matchRecord } from '../../db/companyRecords.ts';
 import { jobs, shifts, unfinishedJobCondition, users } from '../../db/schema/index.ts';
 import { isLastAdmin } from '../../domain/accounts.ts';
-import { canSetDriver } from '../../domain/jobPlans.ts';
 import { ApiError } from '../../http/errors.ts';
-import { revokeAccess } from '../auth/revocation.ts';
+import { mergeDetails } from '../admin/mergeDetails.ts';
+import { expireAccountLinks, revokeAccess } from '../auth/revocation.ts';
 import { updateJob } from '../jobs/versions.ts';
 import { endShift } from '../shifts/service.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import { loadVisibleRecord } from '../sync/recordLoaders.ts';
 import { recordUserChange } from './audience.ts';
 import { loadUsers } from './records.ts';
-import type { UserProfile, UserSettings } from './schemas.ts';
+import { userProfileSchema, type UserProfile, type UserSettings } from './schemas.ts';
 
 /** An email identifies one user across all companies, because sign-in asks for no company. */
 async function assertEmailAvailable(
@@ -25,13 +25,16 @@ async function assertEmailAvailable(
   }
 }
 
-async function assertNotLastAdmin({ db, companyId }: Mutation, userId: string): Promise<void> {
+/** A former admin could otherwise take over an account with a link that they issued and kept. */
+async function revokeAdminAccess(mutation: Mutation, userId: string): Promise<void> {
+  const { db, companyId, now } = mutation;
   const admins = await db.query.users.findMany({
     where: and(eq(users.companyId, companyId), eq(users.isAdmin, true)),
   });
   if (isLastAdmin(userId, admins)) {
     throw new ApiError('last_admin', `userId ${userId} is the company's only active admin`);
   }
+  await expireAccountLinks(mutation, 'issuerId', userId, now);
 }
 
 /** Ends a departing driver's shift and unassigns their jobs. A started job awaits reassignment. */
@@ -53,7 +56,7 @@ async function releaseDriver(mutation: Mutation, driverId: string): Promise<void
     .orderBy(jobs.runOrder);
   for (const { id } of runJobs) {
     const job = await loadVisibleRecord(mutation, 'jobs', id);
-    if (canSetDriver(job, null)) await updateJob(mutation, job, { driverId: null });
+    if (job.status === 'planned') await updateJob(mutation, job, { driverId: null });
   }
 }
 
@@ -61,17 +64,21 @@ async function releaseDriver(mutation: Mutation, driverId: string): Promise<void
 export async function saveUser(
   mutation: Mutation,
   userId: string,
-  profile: UserProfile,
+  details: UserProfile,
+  baseDetails?: UserProfile,
 ): Promise<void> {
-  const { db, companyId } = mutation;
-  await assertEmailAvailable(mutation, userId, profile.email);
+  const { db, companyId, now } = mutation;
   const [user] = await loadUsers(mutation, { ids: [userId] });
+  const profile = mergeDetails(userProfileSchema, user, { details, baseDetails });
+  await assertEmailAvailable(mutation, userId, profile.email);
   if (!user) {
     await db.insert(users).values({ ...profile, companyId, id: userId });
     recordUserChange(mutation, userId, [profile.role]);
     return;
   }
-  if (!profile.isAdmin) await assertNotLastAdmin(mutation, userId);
+  if (!profile.isAdmin) await revokeAdminAccess(mutation, userId);
+  // The earlier address may have been someone else's, and the link may have been sent to it.
+  if (profile.email !== user.email) await expireAccountLinks(mutation, 'userId', userId, now);
   if (user.role === 'driver' && profile.role !== 'driver') await releaseDriver(mutation, userId);
   await db
     .update(users)
@@ -88,7 +95,7 @@ export async function setUserArchived(
   const { db, companyId, now } = mutation;
   const user = await loadVisibleRecord(mutation, 'users', userId);
   if (isArchived) {
-    await assertNotLastAdmin(mutation, userId);
+    await revokeAdminAccess(mutation, userId);
     await revokeAccess(mutation, { userId, now });
     if (user.role === 'driver') await releaseDriver(mutation, userId);
   }
