@@ -1,11 +1,13 @@
 import { eq } from 'drizzle-orm';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 import { companies, syncCounters, users } from '../../src/db/schema/index.ts';
 import { setUserArchived } from '../support/accountActions.ts';
 import { getWorkingSet } from '../support/apiActions.ts';
 import { signInClient } from '../support/apiClient.ts';
 import { test as baseTest } from '../support/fixtures.ts';
 import { openLiveSocket } from '../support/liveClient.ts';
+import { createTestCompany } from '../support/testCompany.ts';
+import { snapshotCompany } from './companySnapshot.ts';
 import { getField, listFields, OPERATIONS, replaceField, sendOperation } from './operations.ts';
 import { ACCEPTED } from './policies.ts';
 import { createScenario } from './scenario.ts';
@@ -21,7 +23,6 @@ async function archiveUsers(server, scenario) {
   const { clients, company, invite, now } = scenario;
   await setUserArchived(clients.admin, invite.id, true);
   await server.db.update(users).set({ archivedAt: now }).where(eq(users.companyId, company.id));
-  return scenario;
 }
 
 async function suspendLicence(server, scenario) {
@@ -29,22 +30,26 @@ async function suspendLicence(server, scenario) {
     .update(companies)
     .set({ licenceStatus: 'suspended' })
     .where(eq(companies.id, scenario.company.id));
-  return scenario;
 }
 
 const test = baseTest.extend({
-  /** Shared by the requests that are expected to change nothing. */
   scenarios: [
     async ({ server }, provide) =>
       provide({
         active: await createScenario(server),
-        archived: await archiveUsers(server, await createScenario(server)),
-        suspended: await suspendLicence(server, await createScenario(server)),
+        archived: await createScenario(server, archiveUsers),
+        suspended: await createScenario(server, suspendLicence),
       }),
     { scope: 'file' },
   ],
-  foreignAdmin: async ({ server, otherCompany }, provide) =>
-    provide(await signInClient(server.url, otherCompany.admin)),
+  foreignAdmin: [
+    async ({ server }, provide) => {
+      const company = await createTestCompany(server.db);
+      const client = await signInClient(server.url, company.admin);
+      await provide({ ...client, restoreRows: await snapshotCompany(server, company.id) });
+    },
+    { scope: 'file' },
+  ],
 });
 
 function loadSyncCounter(server, { company }) {
@@ -81,30 +86,25 @@ test('the table has exactly one row for each operation in openapi.json', () => {
 });
 
 describe.for(Object.entries(ACCESS_TABLE))('%s', ([operationId, row]) => {
-  const changesState = (expectedStatus) =>
-    expectedStatus === ACCEPTED && OPERATIONS[operationId].method !== 'GET';
-
   async function expectStatus(server, scenario, client, expectedStatus) {
     const request = row.buildRequest(scenario);
-    const { status, isAccepted, text } = await sendOperation(server, client, operationId, request);
+    const response = await sendOperation(server, client, operationId, request);
+    const { status, isAccepted, isAcceptedWrite, text } = response;
+    if (isAcceptedWrite) onTestFinished(scenario.restoreRows);
     expect(isAccepted ? ACCEPTED : status, text.slice(0, 200)).toBe(expectedStatus);
     return { request, text };
   }
 
-  test(`rightful caller (${row.caller}): accepted`, async ({ server, scenarios }) => {
-    const scenario = changesState(ACCEPTED) ? await createScenario(server) : scenarios.active;
-    await expectStatus(server, scenario, scenario.clients[row.caller], ACCEPTED);
+  test(`rightful caller (${row.caller}): accepted`, async ({ server, scenarios: { active } }) => {
+    await expectStatus(server, active, active.clients[row.caller], ACCEPTED);
   });
 
   test(`archived user: ${row.archived}`, async ({ server, scenarios: { archived } }) => {
     await expectStatus(server, archived, archived.clients[row.caller], row.archived);
   });
 
-  test(`suspended company: ${row.suspended}`, async ({ server, scenarios }) => {
-    const scenario = changesState(row.suspended)
-      ? await suspendLicence(server, await createScenario(server))
-      : scenarios.suspended;
-    await expectStatus(server, scenario, scenario.clients[row.caller], row.suspended);
+  test(`suspended company: ${row.suspended}`, async ({ server, scenarios: { suspended } }) => {
+    await expectStatus(server, suspended, suspended.clients[row.caller], row.suspended);
   });
 
   // A public operation reads its credential from the body, and ignores the access token.
@@ -114,21 +114,20 @@ describe.for(Object.entries(ACCESS_TABLE))('%s', ([operationId, row]) => {
     await expectStatus(server, active, active.clients.anonymous, 401);
   });
 
-  test(`allocator without the admin flag: ${row.allocator}`, async ({ server, scenarios }) => {
-    const scenario = changesState(row.allocator) ? await createScenario(server) : scenarios.active;
-    await expectStatus(server, scenario, scenario.clients.allocator, row.allocator);
+  test(`allocator without the admin flag: ${row.allocator}`, async ({
+    server,
+    scenarios: { active },
+  }) => {
+    await expectStatus(server, active, active.clients.allocator, row.allocator);
   });
 
   test(`another driver: ${row.otherDriver}, with nothing of the first`, async ({
     server,
-    scenarios,
+    scenarios: { active },
   }) => {
-    const scenario = changesState(row.otherDriver)
-      ? await createScenario(server)
-      : scenarios.active;
-    const { otherDriver } = scenario.clients;
-    const { request, text } = await expectStatus(server, scenario, otherDriver, row.otherDriver);
-    expect(findLeakedIds(text, listDriverIds(scenario), request)).toEqual([]);
+    const { otherDriver } = active.clients;
+    const { request, text } = await expectStatus(server, active, otherDriver, row.otherDriver);
+    expect(findLeakedIds(text, listDriverIds(active), request)).toEqual([]);
   });
 
   test(`another company's admin: ${row.foreignAdmin}, with nothing read or changed`, async ({
@@ -136,6 +135,7 @@ describe.for(Object.entries(ACCESS_TABLE))('%s', ([operationId, row]) => {
     scenarios: { active },
     foreignAdmin,
   }) => {
+    onTestFinished(foreignAdmin.restoreRows);
     const initialCounter = await loadSyncCounter(server, active);
     const { request, text } = await expectStatus(server, active, foreignAdmin, row.foreignAdmin);
     expect(findLeakedIds(text, await listCompanyIds(active), request)).toEqual([]);
@@ -143,39 +143,33 @@ describe.for(Object.entries(ACCESS_TABLE))('%s', ([operationId, row]) => {
   });
 });
 
-test(
-  "refuses another company's id in any request body",
-  { timeout: 120_000 },
-  async ({ server, scenarios }) => {
-    const foreignScenario = scenarios.active;
-    const initialCounter = await loadSyncCounter(server, foreignScenario);
-    let scenario = await createScenario(server);
+test("refuses another company's id in any request body", async ({ server, scenarios }) => {
+  const foreignScenario = scenarios.active;
+  const initialCounter = await loadSyncCounter(server, foreignScenario);
+  const scenario = await createScenario(server);
 
-    expect(listReferencePaths(ACCESS_TABLE.addDocument, scenario)).toEqual([
-      'json.ownerId',
-      'json.fileUrl',
-    ]);
+  expect(listReferencePaths(ACCESS_TABLE.addDocument, scenario)).toEqual([
+    'json.ownerId',
+    'json.fileUrl',
+  ]);
 
-    for (const [operationId, row] of Object.entries(ACCESS_TABLE)) {
-      for (const path of listReferencePaths(row, scenario)) {
-        const foreignId = getField(row.buildRequest(foreignScenario), path);
-        const request = replaceField(row.buildRequest(scenario), path, foreignId);
-        const response = await sendOperation(
-          server,
-          scenario.clients[row.caller],
-          operationId,
-          request,
-        );
-        const expectedStatuses = row.ignoredReferences?.includes(path)
-          ? [200]
-          : [400, 403, 404, 422];
-        expect.soft(response.status, `${operationId} ${path}`).toBeOneOf(expectedStatuses);
-        if (response.isAccepted) scenario = await createScenario(server);
-      }
+  for (const [operationId, row] of Object.entries(ACCESS_TABLE)) {
+    for (const path of listReferencePaths(row, scenario)) {
+      const foreignId = getField(row.buildRequest(foreignScenario), path);
+      const request = replaceField(row.buildRequest(scenario), path, foreignId);
+      const response = await sendOperation(
+        server,
+        scenario.clients[row.caller],
+        operationId,
+        request,
+      );
+      const expectedStatuses = row.ignoredReferences?.includes(path) ? [200] : [400, 403, 404, 422];
+      expect.soft(response.status, `${operationId} ${path}`).toBeOneOf(expectedStatuses);
+      if (response.isAcceptedWrite) await scenario.restoreRows();
     }
-    expect(await loadSyncCounter(server, foreignScenario)).toEqual(initialCounter);
-  },
-);
+  }
+  expect(await loadSyncCounter(server, foreignScenario)).toEqual(initialCounter);
+});
 
 describe('/live', () => {
   async function authenticateSocket(server, { accessToken = '' }) {

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { test } from '../support/fixtures.ts';
+import { test as baseTest } from '../support/fixtures.ts';
 import { listFields, OPERATIONS, replaceField, sendOperation } from './operations.ts';
 import { createScenario } from './scenario.ts';
 import { ACCESS_TABLE } from './table.ts';
@@ -15,6 +15,13 @@ const EXTREME_INSTANTS = [
 const READ_OPERATION_IDS = Object.keys(ACCESS_TABLE).filter(
   (id) => OPERATIONS[id].method === 'GET',
 );
+
+const test = baseTest.extend({
+  scenario: [
+    async ({ server }, provide) => provide(await createScenario(server)),
+    { scope: 'file' },
+  ],
+});
 
 /** Returns values of another type, and extreme values of the type of `validValue`. */
 function listMalformedValues(validValue) {
@@ -56,24 +63,33 @@ async function listFailingReads(server, scenario) {
 
 test.for(Object.entries(ACCESS_TABLE))(
   '%s gives no 5xx for malformed input, nor does any read after it',
-  { timeout: 180_000 },
-  async ([operationId, row], { server }) => {
+  async ([operationId, row], { server, scenario, onTestFinished }) => {
+    onTestFinished(scenario.restoreRows);
     const failures = [];
-    let scenario = await createScenario(server);
 
     for (const { path, value } of listMalformedFields(operationId, row.buildRequest(scenario))) {
       const input = `${path} = ${JSON.stringify(value)}`;
       const request = replaceField(row.buildRequest(scenario), path, value);
       const response = await sendAsRightfulCaller(server, scenario, operationId, request);
       if (response.status >= 500) failures.push(input);
-      if (!response.isAccepted || OPERATIONS[operationId].method === 'GET') continue;
+      if (!response.isAcceptedWrite) continue;
 
       const failingReads = await listFailingReads(server, scenario);
       failures.push(...failingReads.map((readId) => `${readId} after ${input}`));
       // The stored write could get the next request refused before its own input is reached.
-      scenario = await createScenario(server);
+      await scenario.restoreRows();
     }
     expect(failures).toEqual([]);
+
+    // Shows that each refusal was caused by its input, not by leftover state or a rate limit.
+    const validRequest = row.buildRequest(scenario);
+    const { isAccepted, text } = await sendAsRightfulCaller(
+      server,
+      scenario,
+      operationId,
+      validRequest,
+    );
+    expect(isAccepted, text.slice(0, 200)).toBe(true);
   },
 );
 

@@ -40,7 +40,13 @@ export async function sendOperation(server, { accessToken }, operationId, reques
     headers: { ...headers, ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
     body,
   });
-  return { status: response.status, isAccepted: response.ok, text: await response.text() };
+  const { status, ok: isAccepted } = response;
+  return {
+    status,
+    isAccepted,
+    isAcceptedWrite: isAccepted && method !== 'GET',
+    text: await response.text(),
+  };
 }
 
 function isContainer(value) {

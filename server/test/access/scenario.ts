@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MS_PER_HOUR } from '../../src/domain/time.ts';
 import { inviteUser, saveUser } from '../support/accountActions.ts';
 import { advanceJob, createJob, startShift, uploadPhoto } from '../support/apiActions.ts';
 import { createApiClient, requireSuccess, signInClient } from '../support/apiClient.ts';
@@ -6,14 +7,14 @@ import { buildDropWait, deliverJob } from '../support/deliveries.ts';
 import { addDocument, uploadDocumentFile } from '../support/documentActions.ts';
 import { reportProblem, sendMessage } from '../support/messageActions.ts';
 import { createTestCompany } from '../support/testCompany.ts';
+import { snapshotCompany } from './companySnapshot.ts';
 
 export function buildMassRecord({ shift, now }) {
   const limits = { scheme: 'gml', grossKg: 42_500, axleGroups: [{ name: 'All', limitKg: 42_500 }] };
   return { shiftId: shift.id, grossKg: 35_000, axleKg: [35_000], limits, recordedAt: now };
 }
 
-/** A company part-way through a day, with a record for every operation to read or change. */
-export async function createScenario(server) {
+async function seedScenario(server) {
   const company = await createTestCompany(server.db);
   const [admin, allocator, driver, otherDriver] = await Promise.all(
     [company.admin, company.allocator, company.driver, company.otherDriver].map((user) =>
@@ -26,7 +27,7 @@ export async function createScenario(server) {
   requireSuccess(await saveUser(admin, driver.user.id, profile));
 
   const now = new Date().toISOString();
-  const startAt = new Date(Date.now() - 3_600_000).toISOString();
+  const startAt = new Date(Date.now() - MS_PER_HOUR).toISOString();
   const shift = await startShift(driver, company, { startAt });
   const dropCaptures = { waitEvents: [buildDropWait(company.destination, startAt, now)] };
   const completedJob = await deliverJob(
@@ -66,4 +67,14 @@ export async function createScenario(server) {
     unattachedPhotoUrl: await uploadPhoto(driver),
     unattachedFileUrl: await uploadDocumentFile(allocator),
   };
+}
+
+/**
+ * A company part-way through a day, with a record for every operation to read or change. Seeding
+ * takes dozens of requests, so a test file shares one and calls `restoreRows` after each write.
+ */
+export async function createScenario(server, modifyScenario) {
+  const scenario = await seedScenario(server);
+  await modifyScenario?.(server, scenario);
+  return { ...scenario, restoreRows: await snapshotCompany(server, scenario.company.id) };
 }

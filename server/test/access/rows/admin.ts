@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { ADMIN_ONLY, ADMIN_RECORD } from '../policies.ts';
 
-/** An edit that saves the named fields of `record`. */
-function buildEdit(record, fieldNames) {
-  const details = Object.fromEntries(fieldNames.map((name) => [name, record[name]]));
-  return { params: { id: record.id }, json: { mutationId: randomUUID(), details } };
+/** An edit that applies `change` to the named fields of `record`. */
+function buildEdit(record, fieldNames, change) {
+  const baseDetails = Object.fromEntries(fieldNames.map((name) => [name, record[name]]));
+  const details = { ...baseDetails, ...change };
+  return { params: { id: record.id }, json: { mutationId: randomUUID(), baseDetails, details } };
 }
 
 const VEHICLE_FIELDS = [
@@ -21,28 +22,24 @@ const IMPORT_REQUEST = { params: { importType: 'locations' }, csv: 'Name\nSouth 
 export const adminRows = {
   saveVehicle: {
     ...ADMIN_ONLY,
-    buildRequest: ({ company }) =>
-      buildEdit({ ...company.vehicle, rego: 'AB12CD' }, VEHICLE_FIELDS),
+    buildRequest: ({ company }) => buildEdit(company.vehicle, VEHICLE_FIELDS, { rego: 'AB12CD' }),
   },
   saveLocation: {
     ...ADMIN_ONLY,
     buildRequest: ({ company }) =>
-      buildEdit({ ...company.origin, name: 'East Quarry' }, [
-        'name',
-        'address',
-        'lat',
-        'lng',
-        'radiusM',
-      ]),
+      buildEdit(company.origin, ['name', 'address', 'lat', 'lng', 'radiusM'], {
+        name: 'East Quarry',
+      }),
   },
   saveProject: {
     ...ADMIN_ONLY,
-    buildRequest: ({ projectId }) => buildEdit({ id: projectId, name: 'Tunnel' }, ['name']),
+    buildRequest: ({ projectId }) =>
+      buildEdit({ id: projectId, name: 'Bypass' }, ['name'], { name: 'Tunnel' }),
   },
   saveChecklistTemplate: {
     ...ADMIN_ONLY,
     buildRequest: ({ company }) =>
-      buildEdit({ ...company.restraintTemplate, name: 'Tarps' }, ['name', 'type', 'items']),
+      buildEdit(company.restraintTemplate, ['name', 'type', 'items'], { name: 'Tarps' }),
   },
   setArchived: {
     ...ADMIN_RECORD,
