@@ -1,3 +1,4 @@
+import { compareStrings } from './comparators.ts';
 export const ALERT_KINDS = [
   'failed_checklist',
   'quantity_variance',
@@ -24,7 +25,7 @@ export function listOpenAlerts<Alert extends InboxAlert>(alerts: Alert[]): Alert
     .sort(
       (first, second) =>
         ALERT_PRIORITIES.indexOf(first.priority) - ALERT_PRIORITIES.indexOf(second.priority) ||
-        second.createdAt.localeCompare(first.createdAt),
+        compareStrings(second.createdAt, first.createdAt),
     );
 }
 
@@ -32,5 +33,5 @@ export function listOpenAlerts<Alert extends InboxAlert>(alerts: Alert[]): Alert
 export function listResolvedAlerts<Alert extends InboxAlert>(alerts: Alert[]): Alert[] {
   return alerts
     .filter((alert): alert is Alert & { resolvedAt: string } => alert.resolvedAt !== null)
-    .sort((first, second) => second.resolvedAt.localeCompare(first.resolvedAt));
+    .sort((first, second) => compareStrings(second.resolvedAt, first.resolvedAt));
 }

@@ -42,12 +42,24 @@ test('keeps a job completed before midnight in the open shift', () => {
 test('selects the job with the latest step as current', () => {
   const earlier = buildJob('a', {
     status: 'loaded',
-    steps: [{ occurredAt: '2027-03-02T01:00:00.000Z' }],
+    steps: [{ driverId: 'driver', occurredAt: '2027-03-02T01:00:00.000Z' }],
   });
   const later = buildJob('b', {
     runOrder: 2,
     status: 'at_pickup',
-    steps: [{ occurredAt: '2027-03-02T02:00:00.000Z' }],
+    steps: [{ driverId: 'driver', occurredAt: '2027-03-02T02:00:00.000Z' }],
   });
   expect(selectRun([later, earlier], SCOPE).currentJob).toBe(later);
+});
+
+test("keeps the driver's own job current when a started job is reassigned to them", () => {
+  const ownJob = buildJob('a', {
+    status: 'loaded',
+    steps: [{ driverId: 'driver', occurredAt: '2027-03-02T01:00:00.000Z' }],
+  });
+  const reassignedJob = buildJob('b', {
+    status: 'loaded',
+    steps: [{ driverId: 'other', occurredAt: '2027-03-02T02:00:00.000Z' }],
+  });
+  expect(selectRun([ownJob, reassignedJob], SCOPE).currentJob).toBe(ownJob);
 });

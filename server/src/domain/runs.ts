@@ -1,4 +1,5 @@
 import { isJobInProgress, isJobUnfinished, type JobStatus } from './jobs.ts';
+import { compareStrings } from './comparators.ts';
 
 interface RunJob {
   id: string;
@@ -8,7 +9,7 @@ interface RunJob {
   status: JobStatus;
   withdrawnAt: string | null;
   completedAt: string | null;
-  steps: { shiftId: string; occurredAt: string }[];
+  steps: { driverId: string; shiftId: string; occurredAt: string }[];
 }
 
 interface RunScope {
@@ -29,12 +30,14 @@ export interface Run<Job> {
 }
 
 export function compareRunOrder(first: RunJob, second: RunJob): number {
-  return first.runOrder - second.runOrder || first.id.localeCompare(second.id);
+  return first.runOrder - second.runOrder || compareStrings(first.id, second.id);
 }
 
+/** Ignores the steps that another driver recorded before a reassignment. */
 function compareLatestStep(first: RunJob, second: RunJob): number {
-  const getLatestStepAt = (job: RunJob): string => job.steps.at(-1)?.occurredAt ?? '';
-  return getLatestStepAt(first).localeCompare(getLatestStepAt(second));
+  const getLatestStepAt = (job: RunJob): string =>
+    job.steps.findLast((step) => step.driverId === job.driverId)?.occurredAt ?? '';
+  return compareStrings(getLatestStepAt(first), getLatestStepAt(second));
 }
 
 /**
@@ -48,7 +51,7 @@ export function selectRun<Job extends RunJob>(jobs: Job[], scope: RunScope): Run
     .filter(
       (job) => job.serviceDate === scope.today || job.steps.at(-1)?.shiftId === scope.openShiftId,
     )
-    .sort(compareLatestStep);
+    .sort((first, second) => compareStrings(first.completedAt ?? '', second.completedAt ?? ''));
   const unfinishedJobs = driverJobs
     .filter(
       (job) => isJobInProgress(job) || (isJobUnfinished(job) && job.serviceDate <= scope.today),
