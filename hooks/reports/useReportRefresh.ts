@@ -6,7 +6,7 @@ function hasPendingItems({ items }: { items: OutboxItem[] }): boolean {
   return items.some((item) => !item.failure);
 }
 
-/** Reloads the queries keyed 'report' once the user's writes, such as a correction, have synced. */
+/** Reloads reports and fetched jobs once the user's writes, such as a correction, have synced. */
 export function useReportRefresh(): void {
   const { outbox, queryClient } = useSession();
   useEffect(
@@ -14,6 +14,7 @@ export function useReportRefresh(): void {
       outbox.store.subscribe((state, previousState) => {
         if (hasPendingItems(previousState) && !hasPendingItems(state)) {
           void queryClient.invalidateQueries({ queryKey: ['report'] });
+          void queryClient.invalidateQueries({ queryKey: ['job'] });
         }
       }),
     [outbox, queryClient],

@@ -5,6 +5,7 @@ import { REPORT_NAMES } from '../src/domain/reports.ts';
 import {
   advanceJob,
   buildJobPlan,
+  buildProof,
   buildQuantities,
   createJob,
   editJob,
@@ -70,6 +71,25 @@ describe('load totals', () => {
     ]);
   });
 
+  test('follow an edit of a load that is invoiced as planned', async ({ allocator, deliver }) => {
+    const job = await deliver({ lines: [{ planned: 25 }] });
+    const loadLines = [{ ...job.loadLines[0], plannedQty: 14, unit: 'm3' }];
+    requireSuccess(await editJob(allocator, job, { loadLines }));
+    expect((await getReport(allocator, 'loads', RANGE)).totals).toEqual([
+      { quantity: 14, unit: 'm3' },
+    ]);
+  });
+
+  test('merge customers that differ only in case or spacing', async ({ allocator, deliver }) => {
+    await deliver({ customer: 'acme civil', lines: [{ drop: 1 }] });
+    await deliver({ customer: 'Acme Civil', lines: [{ drop: 2 }] });
+    await deliver({ customer: 'Acme  Civil ', lines: [{ drop: 4 }] });
+    const filter = { ...RANGE, customer: 'ACME CIVIL' };
+    expect((await getReport(allocator, 'loads', filter)).customers).toMatchObject([
+      { name: 'Acme Civil', loadCount: 3, totals: [{ quantity: 7 }] },
+    ]);
+  });
+
   test('count the first received of two deliveries', async ({
     allocator,
     driver,
@@ -91,6 +111,7 @@ describe('load totals', () => {
     expect(await getCsvRecords(allocator, 'loads', RANGE)).toMatchObject([
       { Quantity: '18', Driver: 'Driver Two', Rego: 'XN08RG' },
     ]);
+    expect((await getReport(allocator, 'loads', RANGE)).totals).toMatchObject([{ quantity: 18 }]);
     expect((await driver.get('/shift-history')).body.rows).toMatchObject([{ loads: [] }]);
   });
 
@@ -228,4 +249,34 @@ test("shift history lists only the caller's shifts, newest first", async ({
     { rego: 'XQ41TR', loads: [{ docketNo: 'NQ1', lines: [{ quantity: 20 }] }] },
   ]);
   expect((await otherDriver.get('/shift-history')).body).toEqual({ rows: [], nextCursor: null });
+});
+
+describe('a driver whose job was reassigned', () => {
+  test('can read it and its photos after delivering it', async ({
+    allocator,
+    driver,
+    company,
+    shift,
+  }) => {
+    const job = await createJob(allocator, company);
+    requireSuccess(await editJob(allocator, job, { driverId: company.otherDriver.id }));
+    const proof = await buildProof(driver, 'pod');
+    await advanceJob(driver, job, shift, 'complete', { complete: { proofs: [proof] } });
+
+    expect((await driver.get(`/jobs/${job.id}`)).status).toBe(200);
+    expect((await driver.get(proof.photoUrls[0])).status).toBe(200);
+  });
+
+  test('cannot read it without having delivered it', async ({
+    allocator,
+    driver,
+    company,
+    shift,
+  }) => {
+    const job = await createJob(allocator, company);
+    await advanceJob(driver, job, shift, 'depart');
+    requireSuccess(await editJob(allocator, job, { driverId: company.otherDriver.id }));
+
+    expect((await driver.get(`/jobs/${job.id}`)).status).toBe(404);
+  });
 });

@@ -1,6 +1,7 @@
 import { getStopQuantities, type JobCaptures } from './captures.ts';
 import type { LoadLine } from './jobs.ts';
-import { convertToKg, UNITS, type Measurement } from './quantities.ts';
+import { convertToKg, UNITS, type Measurement, type Unit } from './quantities.ts';
+import { MS_PER_DAY } from './time.ts';
 
 export const REPORT_NAMES = ['loads', 'waits', 'work-rest', 'mass', 'checklists'] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];
@@ -10,7 +11,7 @@ export const MAX_REPORT_DAYS = 366;
 export const NO_RECORD_ID = 'none';
 export const QUANTITY_BASES = ['delivered', 'loaded', 'planned'] as const;
 
-const MS_PER_DAY = 86_400_000;
+export type UnitTotals = Partial<Record<Unit, number>>;
 
 interface InvoiceLines {
   basis: (typeof QUANTITY_BASES)[number];
@@ -49,6 +50,11 @@ export function sumByUnit(measurements: Measurement[]): Measurement[] {
     const thousandths = matches.reduce((sum, { quantity }) => sum + Math.round(quantity * 1000), 0);
     return matches.length > 0 ? { unit, quantity: thousandths / 1000 } : [];
   });
+}
+
+export function calculateInvoiceTotals(job: JobCaptures & { loadLines: LoadLine[] }): UnitTotals {
+  const totals = sumByUnit(getInvoiceLines(job).lines);
+  return Object.fromEntries(totals.map(({ unit, quantity }) => [unit, quantity]));
 }
 
 /** Sums the measurements in t and kg, to the nearest kg. Other units have no mass. */

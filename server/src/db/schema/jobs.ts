@@ -22,6 +22,7 @@ import {
 } from '../../domain/jobs.ts';
 import { JOB_STEP_KINDS, type StepQuantity } from '../../domain/jobSteps.ts';
 import type { Proof } from '../../domain/proofs.ts';
+import type { UnitTotals } from '../../domain/reports.ts';
 import {
   companyRecordColumns,
   defineCompanyForeignKey,
@@ -57,6 +58,8 @@ export const jobs = pgTable(
     seenVersion: integer().notNull().default(0),
     /** The fields changed since seenVersion. */
     changedFields: jsonb().$type<VersionedJobField[]>().notNull().default([]),
+    /** calculateInvoiceTotals, stored by every step, correction and edit so that SQL can sum it. */
+    invoiceTotals: jsonb().$type<UnitTotals>(),
     completedAt: instant(),
     cancelledAt: instant(),
     withdrawnAt: instant(),

@@ -4,6 +4,7 @@ import { summariseLoadLines } from '../../domain/captures.ts';
 import { canDriverCorrect, findCorrectableValue } from '../../domain/corrections.ts';
 import { CAPTURE_STEP_KINDS, findStep } from '../../domain/jobSteps.ts';
 import { formatVariance } from '../../domain/quantities.ts';
+import { calculateInvoiceTotals } from '../../domain/reports.ts';
 import { ApiError } from '../../http/errors.ts';
 import { assertLicenceActive } from '../access/requireAccess.ts';
 import { raiseAlert, type NewAlert } from '../alerts/service.ts';
@@ -36,9 +37,8 @@ async function loadJobForDriver(
   return job;
 }
 
-function findVarianceAlert(job: Job, input: CorrectionInput): NewAlert | null {
-  const lines = summariseLoadLines({ ...job, corrections: [...job.corrections, input] });
-  const line = lines.find(({ id }) => id === input.loadLineId);
+function findVarianceAlert(correctedJob: Job, input: CorrectionInput): NewAlert | null {
+  const line = summariseLoadLines(correctedJob).find(({ id }) => id === input.loadLineId);
   if (!line?.variance?.needsReason) return null;
   const detail = `${line.product} ${formatVariance(line.variance)} after a correction: ${input.reason}`;
   return { kind: 'quantity_variance', priority: 'normal', detail };
@@ -56,7 +56,8 @@ export async function recordCorrection(
   const job = isDriver
     ? await loadJobForDriver(mutation, jobId, input)
     : await loadVisibleRecord(mutation, 'jobs', jobId);
-  const { shiftId, ...correction } = input;
+  const { shiftId, ...fields } = input;
+  const correction = { ...fields, id, authorId: caller.userId };
   const { stop, loadLineId, docketNo } = correction;
   const step = findStep(job.steps, CAPTURE_STEP_KINDS[stop]);
   if (!step || !findCorrectableValue(job, correction)) {
@@ -64,19 +65,18 @@ export async function recordCorrection(
     throw new ApiError('invalid_job_state', `No ${field} was captured at stop ${stop}`);
   }
 
-  await db
-    .insert(corrections)
-    .values({ ...correction, id, companyId, jobId, authorId: caller.userId });
+  const correctedJob = { ...job, corrections: [...job.corrections, correction] };
+  await db.insert(corrections).values({ ...correction, companyId, jobId });
   await db
     .update(jobs)
-    .set({ updatedAt: now })
+    .set({ invoiceTotals: calculateInvoiceTotals(correctedJob), updatedAt: now })
     .where(matchRecord(jobs, companyId, jobId));
   mutation.recordChange('jobs', jobId, [job.driverId]);
 
   const { driverId, vehicleId, locationId } = step;
   const correctionAlerts = [
     // An allocator sees the resulting variance in the form, so it needs no alert.
-    isDriver ? findVarianceAlert(job, input) : null,
+    isDriver ? findVarianceAlert(correctedJob, input) : null,
     docketNo && locationId
       ? await findDuplicateDocketAlert(mutation, { jobId, docketNo, locationId })
       : null,

@@ -1,11 +1,14 @@
 import { matchRecord } from '../../db/companyRecords.ts';
 import { jobs, jobSteps } from '../../db/schema/index.ts';
 import { applyJobStep, getStepStop, getStopLocationId } from '../../domain/jobSteps.ts';
+import { calculateInvoiceTotals } from '../../domain/reports.ts';
 import { ApiError } from '../../http/errors.ts';
 import { insertChecklistResult } from '../checklistResults/service.ts';
+import { reportFatigueBreach } from '../fatigue/breaches.ts';
 import { loadJobForCapture } from '../jobs/captureAccess.ts';
 import type { Job } from '../jobs/schemas.ts';
 import { loadPlanAtVersion } from '../jobs/versions.ts';
+import { reportMassBreach } from '../mass/breaches.ts';
 import { attachMedia } from '../media/service.ts';
 import { loadOwnShift } from '../shifts/records.ts';
 import type { Mutation } from '../sync/mutation.ts';
@@ -13,8 +16,6 @@ import { saveWaitEvent } from '../waits/service.ts';
 import type { JobStep, JobStepInput } from './schemas.ts';
 import { raiseStepAlerts } from './stepAlerts.ts';
 import { assertStepInOrder, findMissingStepCaptures, lacksNewMassRecord } from './validation.ts';
-import { reportFatigueBreach } from '../fatigue/breaches.ts';
-import { reportMassBreach } from '../mass/breaches.ts';
 
 async function insertStep(mutation: Mutation, job: Job, step: JobStep): Promise<void> {
   const { db, companyId, now } = mutation;
@@ -28,10 +29,11 @@ async function insertStep(mutation: Mutation, job: Job, step: JobStep): Promise<
   );
   await attachMedia(mutation, mediaUrls, 'jobs', job.id);
 
-  const { status, completedAt } = applyJobStep(job, step);
+  const updatedJob = applyJobStep(job, step);
+  const { status, completedAt } = updatedJob;
   await db
     .update(jobs)
-    .set({ status, completedAt, updatedAt: now })
+    .set({ status, completedAt, invoiceTotals: calculateInvoiceTotals(updatedJob), updatedAt: now })
     .where(matchRecord(jobs, companyId, job.id));
   mutation.recordChange('jobs', job.id, [job.driverId]);
 }

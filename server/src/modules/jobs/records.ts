@@ -24,12 +24,12 @@ import type { Job } from './schemas.ts';
 
 const WORKING_SET_DAYS = 2;
 
-function matchParentJob(table: { companyId: PgColumn; jobId: PgColumn }): SQL | undefined {
+export function matchParentJob(table: { companyId: PgColumn; jobId: PgColumn }): SQL | undefined {
   return and(eq(table.companyId, jobs.companyId), eq(table.jobId, jobs.id));
 }
 
 const jobFields = {
-  ...getRecordColumns(jobs),
+  ...getRecordColumns(jobs, 'invoiceTotals'),
   steps: selectJsonRows(getRecordColumns(jobSteps, 'jobId', 'receivedOrder', 'docketNo'), {
     from: jobSteps,
     where: matchParentJob(jobSteps),

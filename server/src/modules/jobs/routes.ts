@@ -4,8 +4,8 @@ import { describeJson, describeJsonBody, describeResponses } from '../../http/op
 import { createRouter } from '../../http/router.ts';
 import { requireAccess } from '../access/requireAccess.ts';
 import { runMutation } from '../sync/mutation.ts';
-import { loadVisibleRecord } from '../sync/recordLoaders.ts';
 import { mutationResponses } from '../sync/schemas.ts';
+import { loadReadableJob } from './readAccess.ts';
 import {
   jobBatchSchema,
   jobConflictSchema,
@@ -29,8 +29,7 @@ jobRoutes.openapi(
     request: { params },
     responses: describeResponses(jobSchema, 'The job'),
   }),
-  async (c) =>
-    c.json(await loadVisibleRecord(c.var.scope, 'jobs', c.req.valid('param').jobId), 200),
+  async (c) => c.json(await loadReadableJob(c.var.scope, c.req.valid('param').jobId), 200),
 );
 
 jobRoutes.openapi(

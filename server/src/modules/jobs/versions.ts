@@ -2,16 +2,17 @@ import { isDeepStrictEqual } from 'node:util';
 import { and, desc, eq, isNull, lte, max } from 'drizzle-orm';
 import { matchRecord } from '../../db/companyRecords.ts';
 import { jobs, jobVersions, unfinishedJobCondition, users } from '../../db/schema/index.ts';
+import { pickJobPlan } from '../../domain/jobPlans.ts';
 import {
   VERSIONED_JOB_FIELDS,
   type JobPlan,
   type JobSource,
   type VersionedJobField,
 } from '../../domain/jobs.ts';
+import { calculateInvoiceTotals } from '../../domain/reports.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import type { Job } from './schemas.ts';
-import { pickJobPlan } from '../../domain/jobPlans.ts';
 import { closeJobWaits } from '../waits/service.ts';
 
 const FIRST_JOB_NUMBER = 1001;
@@ -105,10 +106,11 @@ export async function updateJob(mutation: Mutation, job: Job, update: JobUpdate)
   const runState = isReassigned
     ? { runOrder: await getNextRunOrder(mutation, driverId), seenVersion: 0, changedFields: [] }
     : { changedFields: [...new Set([...job.changedFields, ...changedFields])] };
+  const invoiceTotals = calculateInvoiceTotals(updatedJob);
 
   await mutation.db
     .update(jobs)
-    .set({ ...update, ...runState, version, updatedAt: mutation.now })
+    .set({ ...update, ...runState, version, invoiceTotals, updatedAt: mutation.now })
     .where(matchRecord(jobs, mutation.companyId, job.id));
   await insertJobVersion(mutation, {
     jobId: job.id,

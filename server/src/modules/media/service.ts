@@ -7,6 +7,7 @@ import { buildMediaUrl, getMediaId } from '../../domain/media.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { RequestScope } from '../../http/router.ts';
 import { canReadDocumentFile } from '../documents/fileAccess.ts';
+import { findReadableJob } from '../jobs/readAccess.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import { loadChangedRecords } from '../sync/recordLoaders.ts';
 import type { ReadScope } from '../sync/selection.ts';
@@ -95,6 +96,7 @@ async function canReadMedia(scope: ReadScope, row: MediaRow): Promise<boolean> {
   const { ownerType: entityType, ownerId: entityId } = row;
   if (!entityType || !entityId) return row.uploaderId === scope.caller.userId;
   if (entityType === 'documents') return canReadDocumentFile(scope, buildMediaUrl(row.id));
+  if (entityType === 'jobs') return (await findReadableJob(scope, entityId)) !== undefined;
   const { removed } = await loadChangedRecords(scope, [{ entityType, entityId }]);
   return removed.length === 0;
 }

@@ -1,5 +1,5 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { selectJsonRows } from '../../db/jsonRows.ts';
 import { corrections, jobs, jobSteps } from '../../db/schema/index.ts';
 import {
   getDocketNo,
@@ -9,6 +9,7 @@ import {
 } from '../../domain/captures.ts';
 import { CAPTURE_STEP_KINDS, findStep } from '../../domain/jobSteps.ts';
 import { getInvoiceLines } from '../../domain/reports.ts';
+import { matchParentJob } from '../jobs/records.ts';
 import { selectLocalDate, type ReportContext } from './context.ts';
 import { buildKeyset, type PageRequest } from './paging.ts';
 import type { LoadRow } from './schemas.ts';
@@ -19,34 +20,28 @@ type CaptureStep = CapturedValues & {
   locationId: string | null;
 };
 
-/** A job's rows of `table` as a JSON array, in the order received. */
-function selectJobRows<Row>(
-  table: typeof jobSteps | typeof corrections,
-  columns: Record<keyof Row, PgColumn | SQL>,
-  condition?: SQL,
-): SQL<Row[]> {
-  const fields = Object.entries<PgColumn | SQL>(columns).map(
-    ([key, column]) => sql`${key}::text, ${column}`,
-  );
-  const row = sql`json_build_object(${sql.join(fields, sql`, `)})`;
-  const isJobRow = and(eq(table.companyId, jobs.companyId), eq(table.jobId, jobs.id), condition);
-  return sql`(select coalesce(json_agg(${row} order by ${table.receivedOrder}), '[]') from ${table} where ${isJobRow})`;
-}
-
 function selectCaptureSteps(): SQL<CaptureStep[]> {
   const { kind, driverId, vehicleId, locationId, quantities, docketNo } = jobSteps;
   // The stored proofs are most of a step's size, and a report needs only their docket number.
-  const proofs = sql`json_build_array(json_build_object('kind', 'docket', 'docketNo', ${docketNo}))`;
-  return selectJobRows<CaptureStep>(
-    jobSteps,
+  const proofs = sql<
+    CaptureStep['proofs']
+  >`json_build_array(json_build_object('kind', 'docket', 'docketNo', ${docketNo}))`;
+  return selectJsonRows(
     { kind, driverId, vehicleId, locationId, quantities, proofs },
-    inArray(kind, Object.values(CAPTURE_STEP_KINDS)),
+    {
+      from: jobSteps,
+      where: and(matchParentJob(jobSteps), inArray(kind, Object.values(CAPTURE_STEP_KINDS))),
+      orderBy: jobSteps.receivedOrder,
+    },
   );
 }
 
 function selectCorrections(): SQL<Correction[]> {
   const { stop, loadLineId, quantity, docketNo } = corrections;
-  return selectJobRows<Correction>(corrections, { stop, loadLineId, quantity, docketNo });
+  return selectJsonRows(
+    { stop, loadLineId, quantity, docketNo },
+    { from: corrections, where: matchParentJob(corrections), orderBy: corrections.receivedOrder },
+  );
 }
 
 /** Loads the completed jobs that match `condition`, by time of delivery, with corrections applied. */

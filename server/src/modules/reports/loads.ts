@@ -1,12 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { jobs } from '../../db/schema/index.ts';
 import { UNIT_SYMBOLS } from '../../domain/quantities.ts';
-import { NO_RECORD_ID, sumByUnit, sumTonnes } from '../../domain/reports.ts';
 import { matchIdFilter, matchRange, type ReportContext } from './context.ts';
 import { createCsvStream, formatJobCell, type CsvColumns, type CsvStream } from './csv.ts';
 import { queryLoadRows } from './loadRows.ts';
 import { readBatches, type RowLoader } from './paging.ts';
-import type { LoadFilter, LoadGroup, LoadRow, LoadSummary } from './schemas.ts';
+import type { LoadFilter, LoadRow } from './schemas.ts';
 
 interface InvoiceRow {
   load: LoadRow;
@@ -33,55 +32,25 @@ const CSV_COLUMNS: CsvColumns<InvoiceRow> = {
   Rego: ({ load }) => load.rego,
 };
 
-export function createLoadRowLoader(
+/** Customers are typed by hand, so spellings that differ only in letter case are one customer. */
+export const customerKey = sql`lower(${jobs.customer})`;
+
+export function matchLoads(
   context: ReportContext,
   { customer, projectId }: LoadFilter,
-): RowLoader<LoadRow> {
-  const condition = and(
+): SQL | undefined {
+  return and(
     matchRange(context, jobs, jobs.completedAt),
-    customer === undefined ? undefined : eq(jobs.customer, customer),
+    customer === undefined ? undefined : sql`${customerKey} = lower(${customer})`,
     matchIdFilter(jobs.projectId, projectId),
   );
-  return (page) => queryLoadRows(context, condition, page);
 }
 
-function addToGroup(groups: Map<string, LoadGroup>, load: LoadRow, id: string, name = id): void {
-  const { loadCount, totals } = groups.get(id) ?? { loadCount: 0, totals: [] };
-  groups.set(id, {
-    id,
-    name,
-    loadCount: loadCount + 1,
-    totals: sumByUnit([...totals, ...load.lines]),
-  });
-}
-
-function sortByName(groups: Map<string, LoadGroup>): LoadGroup[] {
-  return [...groups.values()].sort((first, second) => first.name.localeCompare(second.name));
-}
-
-/** Totals the rows that the export writes, so the two cannot disagree. */
-export async function summariseLoads(
+export function createLoadRowLoader(
   context: ReportContext,
   filter: LoadFilter,
-): Promise<LoadSummary> {
-  const groupsByDate = new Map<string, LoadGroup>();
-  const groupsByCustomer = new Map<string, LoadGroup>();
-  const groupsByProject = new Map<string, LoadGroup>();
-  for await (const loads of readBatches(createLoadRowLoader(context, filter))) {
-    for (const load of loads) {
-      addToGroup(groupsByDate, load, load.date);
-      addToGroup(groupsByCustomer, load, load.customer);
-      addToGroup(groupsByProject, load, load.projectId ?? NO_RECORD_ID, load.projectName);
-    }
-  }
-  const days = sortByName(groupsByDate);
-  return {
-    loadCount: days.reduce((sum, day) => sum + day.loadCount, 0),
-    totals: sumByUnit(days.flatMap((day) => day.totals)),
-    days: days.map(({ id, totals }) => ({ date: id, tonnes: sumTonnes(totals) })),
-    customers: sortByName(groupsByCustomer),
-    projects: sortByName(groupsByProject),
-  };
+): RowLoader<LoadRow> {
+  return (page) => queryLoadRows(context, matchLoads(context, filter), page);
 }
 
 /** Writes one CSV row for each load line. */

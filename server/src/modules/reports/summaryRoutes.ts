@@ -4,7 +4,7 @@ import { createRouter } from '../../http/router.ts';
 import { requireAccess } from '../access/requireAccess.ts';
 import { summariseChecklists } from './checklists.ts';
 import { createReportContext } from './context.ts';
-import { summariseLoads } from './loads.ts';
+import { summariseLoads } from './loadSummary.ts';
 import { summariseMassRecords } from './mass.ts';
 import {
   checklistSummarySchema,
