@@ -8,7 +8,7 @@ export interface CalendarDay extends Interval {
   date: string;
 }
 
-export interface CalendarWeek extends DateRange {
+export interface CalendarWeek extends DateRange, Interval {
   days: CalendarDay[];
 }
 
@@ -25,9 +25,10 @@ export function listCalendarWeeks(range: DateRange, timeZone: string): CalendarW
     const week = weeks.at(-1);
     if (week && start.weekday !== MONDAY) {
       week.to = date;
+      week.endMs = day.endMs;
       week.days.push(day);
     } else {
-      weeks.push({ from: date, to: date, days: [day] });
+      weeks.push({ from: date, to: date, startMs: day.startMs, endMs: day.endMs, days: [day] });
     }
   }
   return weeks;

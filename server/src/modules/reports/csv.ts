@@ -1,5 +1,4 @@
 import { stringify } from 'csv-stringify/sync';
-import { DateTime } from 'luxon';
 
 /** A Date is written as local time. A `date` object holds a yyyy-MM-dd calendar date. */
 type CsvValue = string | number | boolean | Date | { date: string } | null;
@@ -27,12 +26,12 @@ function protectText(text: string): string {
   return isCoerced && !PLAIN_INTEGER.test(text) ? `="${text}"` : text;
 }
 
-function formatValue(value: CsvValue, timeZone: string): string | number | null {
+function formatValue(value: CsvValue, timeFormat: Intl.DateTimeFormat): string | number | null {
   if (value === null || typeof value === 'number') return value;
   if (typeof value === 'string') return protectText(value);
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if ('date' in value) return value.date;
-  return DateTime.fromJSDate(value, { zone: timeZone }).toFormat('yyyy-MM-dd HH:mm');
+  return timeFormat.format(value);
 }
 
 function encodeRecords(records: unknown[][], bom: boolean): Buffer {
@@ -52,11 +51,17 @@ export function createCsvStream<Row>(
   timeZone: string,
 ): CsvStream {
   const valueReaders = Object.values(columns);
+  // The sv-SE pattern is yyyy-MM-dd HH:mm. Luxon takes several times as long for each value.
+  const timeFormat = new Intl.DateTimeFormat('sv-SE', {
+    timeZone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
   async function* generateChunks(): AsyncGenerator<Buffer, void> {
     yield encodeRecords([[...Object.keys(columns), 'Time zone']], true);
     for await (const rows of batches) {
       const records = rows.map((row) => [
-        ...valueReaders.map((readValue) => formatValue(readValue(row), timeZone)),
+        ...valueReaders.map((readValue) => formatValue(readValue(row), timeFormat)),
         timeZone,
       ]);
       yield encodeRecords(records, false);

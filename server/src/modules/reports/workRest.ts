@@ -1,10 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { shifts } from '../../db/schema/index.ts';
+import { compareNames } from '../../domain/comparators.ts';
+import { MINUTES_PER_HOUR } from '../../domain/time.ts';
 import { listCalendarWeeks } from './calendar.ts';
 import type { ReportContext } from './context.ts';
 import { createCsvStream, type CsvColumns, type CsvStream } from './csv.ts';
 import type { DateRange } from './schemas.ts';
+import { matchShiftsInRange } from './workLog.ts';
 import type {
   DriverWork,
   WorkBreach,
@@ -12,7 +15,7 @@ import type {
   WorkTotals,
   WorkWeek,
 } from './workRestSchemas.ts';
-import { loadWorkWeeks, matchShiftsInRange, sumWorkTotals } from './workWeeks.ts';
+import { loadWorkWeeks, sumWorkTotals } from './workWeeks.ts';
 
 interface PeriodRow extends WorkTotals, DateRange {
   driverName: string;
@@ -36,7 +39,7 @@ const CSV_COLUMNS: CsvColumns<PeriodRow> = {
 };
 
 function convertToHours(minutes: number): number {
-  return Math.round((minutes / 60) * 100) / 100;
+  return Math.round((minutes / MINUTES_PER_HOUR) * 100) / 100;
 }
 
 /** Example: "11:15 to 11:40 over 5.25 h of work in 5.5 h". */
@@ -61,7 +64,7 @@ async function* readDrivers(
     .where(and(matchShiftsInRange(context), driverId ? eq(shifts.driverId, driverId) : undefined));
   const drivers = rows
     .map(({ id }) => ({ id, name: context.getName(id) }))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareNames(first.name, second.name));
   for (const driver of drivers) {
     yield { ...driver, weeks: await loadWorkWeeks(context, driver.id, calendarWeeks) };
   }

@@ -1,95 +1,34 @@
-import { and, between, eq, gt, isNull, lt, or, type SQL } from 'drizzle-orm';
-import { fatigueEvents, shifts } from '../../db/schema/index.ts';
-import { findFatigueBreaches } from '../../domain/fatigue.ts';
-import { sortFatigueEvents } from '../../domain/fatigueEvents.ts';
-import {
-  buildWorkIntervals,
-  formatInstant,
-  sumWorkMinutes,
-  type Interval,
-} from '../../domain/fatigueIntervals.ts';
-import { loadVisibleRecord } from '../sync/recordLoaders.ts';
+import { sumWorkMinutes, type Interval } from '../../domain/fatigueIntervals.ts';
 import type { CalendarDay, CalendarWeek } from './calendar.ts';
 import type { ReportContext } from './context.ts';
-import type { WorkBreach, WorkDay, WorkTotals, WorkWeek } from './workRestSchemas.ts';
+import { loadWorkLog, type WorkLog } from './workLog.ts';
+import type { WorkDay, WorkTotals, WorkWeek } from './workRestSchemas.ts';
 
-/** Work before the range counts towards its limits, and a breach can end after it. */
-const MARGIN_MS = 28 * 86_400_000;
-
-interface WorkLog {
-  workIntervals: Interval[];
-  /** Time on shift, rests included. */
-  shiftIntervals: Interval[];
-  vehicleUses: (Interval & { rego: string })[];
-  breaches: WorkBreach[];
-  corrections: { at: string; reason: string }[];
-}
-
-export function matchShiftsInRange({ caller, startAt, endAt }: ReportContext): SQL | undefined {
-  return and(
-    eq(shifts.companyId, caller.companyId),
-    lt(shifts.startAt, endAt),
-    or(isNull(shifts.endAt), gt(shifts.endAt, startAt)),
-  );
-}
-
-async function loadVehicleUses(
-  context: ReportContext,
-  driverId: string,
-): Promise<WorkLog['vehicleUses']> {
-  const { db, now, getName } = context;
-  const rows = await db.query.shifts.findMany({
-    where: and(matchShiftsInRange(context), eq(shifts.driverId, driverId)),
-    orderBy: shifts.startAt,
-  });
-  return rows.map((shift) => ({
-    startMs: Date.parse(shift.startAt),
-    endMs: Date.parse(shift.endAt ?? now),
-    rego: getName(shift.vehicleId),
-  }));
-}
-
-async function loadWorkLog(context: ReportContext, driverId: string): Promise<WorkLog> {
-  const { db, caller, startAt, endAt } = context;
-  const company = await loadVisibleRecord(context, 'companies', caller.companyId);
-  const now = formatInstant(Math.min(Date.parse(context.now), Date.parse(endAt) + MARGIN_MS));
-  const events = sortFatigueEvents(
-    await db.query.fatigueEvents.findMany({
-      columns: { shiftId: true, kind: true, at: true, correctionReason: true },
-      where: and(
-        eq(fatigueEvents.companyId, caller.companyId),
-        eq(fatigueEvents.driverId, driverId),
-        between(fatigueEvents.at, formatInstant(Date.parse(startAt) - MARGIN_MS), now),
-      ),
-    }),
-  );
-  const shiftEvents = events.filter(({ kind }) => kind === 'work_start' || kind === 'work_end');
+function filterWorkLog(log: WorkLog, { startMs, endMs }: Interval): WorkLog {
+  const overlapsRange = (interval: Interval): boolean =>
+    interval.startMs < endMs && interval.endMs > startMs;
+  const isInRange = (instant: string): boolean =>
+    Date.parse(instant) >= startMs && Date.parse(instant) < endMs;
   return {
-    workIntervals: buildWorkIntervals(events, now),
-    shiftIntervals: buildWorkIntervals(shiftEvents, now),
-    vehicleUses: await loadVehicleUses(context, driverId),
-    breaches: findFatigueBreaches({ events, limits: company.fatigueLimits, now }),
-    corrections: events.flatMap(({ at, correctionReason: reason }) =>
-      reason ? { at, reason } : [],
-    ),
+    workIntervals: log.workIntervals.filter(overlapsRange),
+    shiftIntervals: log.shiftIntervals.filter(overlapsRange),
+    vehicleUses: log.vehicleUses.filter(overlapsRange),
+    breaches: log.breaches.filter((breach) => isInRange(breach.startAt)),
+    corrections: log.corrections.filter((correction) => isInRange(correction.at)),
   };
 }
 
-function summariseDay(log: WorkLog, day: CalendarDay): WorkDay {
-  const isInDay = (instant: string): boolean =>
-    Date.parse(instant) >= day.startMs && Date.parse(instant) < day.endMs;
+function summariseDay(weekLog: WorkLog, day: CalendarDay): WorkDay {
+  const log = filterWorkLog(weekLog, day);
   const workMinutes = sumWorkMinutes(log.workIntervals, day);
-  const uses = log.vehicleUses.filter((use) => use.startMs < day.endMs && use.endMs > day.startMs);
-  const breaches = log.breaches.filter((breach) => isInDay(breach.startAt));
-  const corrections = log.corrections.filter((correction) => isInDay(correction.at));
   return {
     date: day.date,
     workMinutes: Math.round(workMinutes),
     restMinutes: Math.round(sumWorkMinutes(log.shiftIntervals, day) - workMinutes),
-    regos: [...new Set(uses.map((use) => use.rego))],
-    breachCount: breaches.length,
-    breaches,
-    correctionReasons: [...new Set(corrections.map((correction) => correction.reason))],
+    regos: [...new Set(log.vehicleUses.map((use) => use.rego))],
+    breachCount: log.breaches.length,
+    breaches: log.breaches,
+    correctionReasons: [...new Set(log.corrections.map((correction) => correction.reason))],
   };
 }
 
@@ -112,9 +51,10 @@ export async function loadWorkWeeks(
 ): Promise<WorkWeek[]> {
   const log = await loadWorkLog(context, driverId);
   return calendarWeeks.flatMap((week) => {
+    const weekLog = filterWorkLog(log, week);
     const days = week.days
-      .map((day) => summariseDay(log, day))
+      .map((day) => summariseDay(weekLog, day))
       .filter((day) => day.regos.length > 0);
-    return days.length > 0 ? { ...week, ...sumWorkTotals(days), days } : [];
+    return days.length > 0 ? { from: week.from, to: week.to, days, ...sumWorkTotals(days) } : [];
   });
 }
