@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { EntityType } from '@/server/src/domain/sync';
-import type { Records, SyncedRecord } from '@/services/sync/records';
+import type { KeyedEntityType, Records, SyncedRecord } from '@/services/sync/records';
 import { useSession } from '../session/useSession';
 
 /** Re-renders when the selection changes shallowly, so `select` must not build nested objects. */
@@ -11,7 +10,7 @@ export function useRecords<Selection>(select: (records: Records) => Selection): 
   return useStore(useSession().recordsStore, (state) => selectShallow(state.records));
 }
 
-export function useRecord<Type extends EntityType>(
+export function useRecord<Type extends KeyedEntityType>(
   entityType: Type,
   id: string | null | undefined,
 ): SyncedRecord<Type> | undefined {
@@ -19,7 +18,9 @@ export function useRecord<Type extends EntityType>(
 }
 
 /** Returns every record of a type, in no particular order. Copy the array before sorting it. */
-export function useRecordList<Type extends EntityType>(entityType: Type): SyncedRecord<Type>[] {
+export function useRecordList<Type extends KeyedEntityType>(
+  entityType: Type,
+): SyncedRecord<Type>[] {
   const recordsById = useStore(useSession().recordsStore, (state) => state.records[entityType]);
   return useMemo(() => Object.values<SyncedRecord<Type>>(recordsById), [recordsById]);
 }

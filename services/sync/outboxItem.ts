@@ -42,10 +42,8 @@ export function applyOutboxItems(
   return items.reduce((records, item) => {
     const operation = getOperation(item);
     if (item.failure && operation.kind !== 'capture') return records;
-    return applyRecordUpdates(
-      records,
-      listRecordUpdates(operation.apply(item.payload, records, userId)),
-    );
+    const updates = listRecordUpdates(operation.apply(item.payload, records, userId));
+    return applyRecordUpdates(records, updates, serverRecords);
   }, serverRecords);
 }
 

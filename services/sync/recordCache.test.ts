@@ -87,6 +87,33 @@ describe('change sets that arrive out of order', () => {
   });
 });
 
+test.each([
+  ['page', false],
+  ['working set', true],
+])(
+  'a listener runs after a %s has stored its jobs, and before it removes any',
+  async (_name, isWorkingSet) => {
+    const [removedJob, addedJob] = [buildJob(), buildJob()];
+    const { storage, cache } = await setUpCache({ jobs: [removedJob] });
+    const listStoredJobs = () =>
+      [removedJob, addedJob].filter(({ id }) =>
+        storage.entries.has(`user.${USER_ID}.records.jobs.${id}`),
+      );
+    let observedJobs;
+    cache.subscribe(() => (observedJobs = listStoredJobs()));
+
+    const removed = isWorkingSet ? [] : [{ entityType: 'jobs', entityId: removedJob.id }];
+    await cache.applyPage({
+      ...buildPage('cursor.1', 2, { jobs: [addedJob] }),
+      isWorkingSet,
+      removed,
+    });
+
+    expect(observedJobs).toEqual([removedJob, addedJob]);
+    expect(listStoredJobs()).toEqual([addedJob]);
+  },
+);
+
 describe('the cursor after a restart', () => {
   test('resumes a complete cache', async () => {
     const { storage } = await setUpCache({ jobs: [buildJob()] });

@@ -16,7 +16,7 @@ const RECORDS_QUERY_KEY = ['records'];
 /** Pages only ever add to the cache. A fresh working set drops what is no longer recent. */
 const WORKING_SET_MAX_AGE_MS = 24 * 3_600_000;
 
-/** The server's records, as last received. A change reaches storage before it reaches a listener. */
+/** The server's records, as last received. */
 export interface RecordCache {
   getRecords: () => Records;
   /** False until the first working set has arrived. */
@@ -73,8 +73,16 @@ export async function loadRecordCache(
     return ageMs < WORKING_SET_MAX_AGE_MS ? position.cursor : null;
   }
 
-  function publishUpdates(baseRecords: Records, updates: RecordUpdate[]): void {
-    queryClient.setQueryData(RECORDS_QUERY_KEY, applyRecordUpdates(baseRecords, updates));
+  /**
+   * A record is stored before it is shown, so that a crash cannot revert it. A removal is stored
+   * afterwards, so that a listener can first retain a job that has unsynced work.
+   */
+  async function commitUpdates(updates: RecordUpdate[]): Promise<void> {
+    const upserts = updates.filter((update) => update.record);
+    const removals = updates.filter((update) => !update.record);
+    await storage.save(upserts, null);
+    queryClient.setQueryData(RECORDS_QUERY_KEY, applyRecordUpdates(getRecords(), updates));
+    await storage.save(removals, position);
   }
 
   function hasReached(sequenceNumber: number): boolean {
@@ -88,10 +96,16 @@ export async function loadRecordCache(
       return false;
     }
     const updates = listRecordUpdates(records);
-    const newPosition = { cursor, sequenceNumber, workingSetAt: clock.now().toISOString() };
-    await storage.replace(updates, newPosition);
-    position = newPosition;
-    publishUpdates(createEmptyRecords(), updates);
+    const newRecords = applyRecordUpdates(createEmptyRecords(), updates);
+    const omittedJobs = listRecordUpdates({
+      jobs: Object.values(getRecords().jobs).filter(({ id }) => !newRecords.jobs[id]),
+    });
+    const removals = omittedJobs.map((update) => ({ ...update, record: null }));
+    // The writes have the same order as in commitUpdates.
+    await storage.replace([...updates, ...omittedJobs]);
+    position = { cursor, sequenceNumber, workingSetAt: clock.now().toISOString() };
+    queryClient.setQueryData(RECORDS_QUERY_KEY, newRecords);
+    await storage.save(removals, position);
     return true;
   }
 
@@ -110,8 +124,7 @@ export async function loadRecordCache(
       (update) => !aheadSequenceNumbers.has(buildRecordKey(update)),
     );
     position = { ...position, cursor, sequenceNumber };
-    await storage.save(updates, position);
-    publishUpdates(getRecords(), updates);
+    await commitUpdates(updates);
     return true;
   }
 
@@ -120,8 +133,7 @@ export async function loadRecordCache(
     if (hasReached(sequenceNumber)) return;
     const updates = listNewerUpdates(result, getRecords());
     for (const update of updates) aheadSequenceNumbers.set(buildRecordKey(update), sequenceNumber);
-    await storage.save(updates, position);
-    publishUpdates(getRecords(), updates);
+    await commitUpdates(updates);
   }
 
   return {

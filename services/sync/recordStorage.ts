@@ -24,9 +24,10 @@ export interface SyncPosition {
  */
 export interface RecordStorage {
   load: () => Promise<{ updates: RecordUpdate[]; position: SyncPosition | null }>;
+  /** A null `position` leaves the stored one as it is. */
   save: (updates: RecordUpdate[], position: SyncPosition | null) => Promise<void>;
-  /** Replaces every stored record with a working set. */
-  replace: (updates: RecordUpdate[], position: SyncPosition) => Promise<void>;
+  /** Replaces every stored record. The stored cursor is null until the next `save` of a position. */
+  replace: (updates: RecordUpdate[]) => Promise<void>;
   clear: () => Promise<void>;
 }
 
@@ -125,7 +126,7 @@ export function createRecordStorage(storage: KeyValueStore, userId: string): Rec
     },
 
     save: (updates, position) => commitWrite(writeUpdates(updates), position),
-    replace: (updates, position) => commitWrite(rewriteRecords(updates, true), position),
+    replace: (updates) => commitWrite(rewriteRecords(updates, true), null),
 
     async clear() {
       isComplete = false;
