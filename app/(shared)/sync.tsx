@@ -19,16 +19,24 @@ import { useSyncStatus, useUnsyncedItems } from '@/hooks/sync/useSyncStatus';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { listCaptureDrafts } from '@/services/jobs/captureDrafts';
 import { selectSendableItems } from '@/services/sync/outboxItem';
-import { formatTime } from '@/utils/dateFormat';
+import { formatTimeAndDay } from '@/utils/fatigueFormat';
+import { useRecords } from '@/hooks/sync/useRecords';
+import { useToday } from '@/hooks/useClock';
+import { findCaptureStep } from '@/services/jobs/captureSteps';
 
 export default function SyncRoute(): ReactNode {
-  const { outbox, drafts, syncNow } = useSession();
+  const { outbox, drafts, syncNow, userId } = useSession();
   const items = useUnsyncedItems();
   const sendableItems = selectSendableItems(items);
-  const captureDrafts = listCaptureDrafts(useStore(drafts.store));
+  const jobsById = useRecords((records) => records.jobs);
+  // The draft of a refused step is reached through that step's Fix button.
+  const captureDrafts = listCaptureDrafts(useStore(drafts.store)).filter(
+    ({ jobId, stop }) => !findCaptureStep(jobsById[jobId], stop, userId),
+  );
   const isServerReachable = useSyncStatus('isServerReachable');
   const lastSyncedAt = useSyncStatus('lastSyncedAt');
   const timeZone = useTimeZone();
+  const today = useToday();
   const sync = useMutation({ mutationFn: syncNow });
   const discardItem = useSaveAction(outbox.remove);
   const [discardingId, setDiscardingId] = useState<string | null>(null);
@@ -39,7 +47,11 @@ export default function SyncRoute(): ReactNode {
       header={
         <StackHeader
           title="Sync"
-          subtitle={lastSyncedAt ? `Last update ${formatTime(lastSyncedAt, timeZone)}` : undefined}
+          subtitle={
+            lastSyncedAt
+              ? `Last update ${formatTimeAndDay(lastSyncedAt, timeZone, today)}`
+              : undefined
+          }
         />
       }
       footer={

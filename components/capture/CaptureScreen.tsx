@@ -15,12 +15,14 @@ import type { JobStop } from '@/server/src/domain/jobs';
 import { CAPTURE_STEP_KINDS, getStopLocationId } from '@/server/src/domain/jobSteps';
 import { formatMeasurement, isFarFromPlan } from '@/server/src/domain/quantities';
 import { parseLineMeasurement, type LineValues } from '@/services/jobs/captureForm';
+import { findCaptureStep } from '@/services/jobs/captureSteps';
 import { formatJobNumber } from '@/utils/jobFormat';
 import { goBack } from '@/utils/navigation';
 import { joinDetails } from '@/utils/textFormat';
 import { ChecklistCard } from './ChecklistCard';
 import { ProofCard } from './ProofCard';
 import { QuantityCard } from './QuantityCard';
+import { RecordedStepScreen } from './RecordedStepScreen';
 
 const SUBMIT_BUTTONS: Record<JobStop, Omit<ButtonProps, 'onPress'>> = {
   pickup: { label: 'Confirm load', icon: 'checkmark' },
@@ -29,6 +31,8 @@ const SUBMIT_BUTTONS: Record<JobStop, Omit<ButtonProps, 'onPress'>> = {
 
 interface CaptureScreenProps extends DriverJobProps {
   stop: JobStop;
+  /** True when the form edits a step that the server refused. */
+  isFixing: boolean;
 }
 
 function describeOffPlanLines(lines: LineValues[]): string {
@@ -41,16 +45,17 @@ function describeOffPlanLines(lines: LineValues[]): string {
     .join('\n');
 }
 
-function CaptureFormScreen({ job, shift, stop }: CaptureScreenProps): ReactNode {
+export function CaptureScreen({ job, shift, stop, isFixing }: CaptureScreenProps): ReactNode {
+  const recordedStep = findCaptureStep(job, stop, shift.driverId);
   const { form, submitCaptures } = useCaptureForm(job, shift, stop);
   const location = useRecord('locations', getStopLocationId(job, stop));
   const [offPlanMessage, setOffPlanMessage] = useState('');
   const { control } = form;
-  const { lines, proofs, checklists } = form.getValues();
+  const { stepId, lines, proofs, checklists } = form.getValues();
 
   async function finishStep(): Promise<void> {
     await submitCaptures(form.getValues());
-    if (stop === 'pickup') goBack();
+    if (stop === 'pickup' || isFixing) goBack();
     else router.replace(`/driver/jobs/${job.id}/completed`);
   }
   const confirmOffPlan = useSaveAction(finishStep);
@@ -62,22 +67,24 @@ function CaptureFormScreen({ job, shift, stop }: CaptureScreenProps): ReactNode 
     }),
   );
 
+  const header = (
+    <StackHeader
+      title={JOB_STEP_LABELS[CAPTURE_STEP_KINDS[stop]].action}
+      subtitle={joinDetails(formatJobNumber(job), location?.name)}
+    />
+  );
+  if (recordedStep && recordedStep.id !== stepId) {
+    return <RecordedStepScreen job={job} header={header} />;
+  }
+
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={JOB_STEP_LABELS[CAPTURE_STEP_KINDS[stop]].action}
-          subtitle={joinDetails(formatJobNumber(job), location?.name)}
-        />
-      }
-      footer={<Button {...SUBMIT_BUTTONS[stop]} onPress={submitForm} />}
-    >
+    <Screen header={header} footer={<Button {...SUBMIT_BUTTONS[stop]} onPress={submitForm} />}>
       <JobRemovedBanner job={job} />
       {lines.map((line, index) => (
-        <QuantityCard key={line.loadLineId} control={control} index={index} stop={stop} />
+        <QuantityCard key={line.loadLineId} form={form} index={index} stop={stop} />
       ))}
       {proofs.map((proof, index) => (
-        <ProofCard key={proof.kind} control={control} index={index} jobId={job.id} />
+        <ProofCard key={proof.kind} form={form} index={index} jobId={job.id} />
       ))}
       {checklists.map(({ templateId }, index) => (
         <ChecklistCard key={templateId} control={control} index={index} job={job} shift={shift} />
@@ -100,12 +107,5 @@ function CaptureFormScreen({ job, shift, stop }: CaptureScreenProps): ReactNode 
         />
       )}
     </Screen>
-  );
-}
-
-/** The Load or Unload form. It is rebuilt from its draft when the allocator changes what it needs. */
-export function CaptureScreen(props: CaptureScreenProps): ReactNode {
-  return (
-    <CaptureFormScreen key={JSON.stringify([props.job.requires, props.job.loadLines])} {...props} />
   );
 }

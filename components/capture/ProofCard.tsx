@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Controller, useWatch, type Control } from 'react-hook-form';
+import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
+import { buildNextFieldProps } from '@/utils/formFocus';
 import { PhotoField } from '@/components/media/PhotoField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { IconName } from '@/constants/icons';
@@ -16,12 +17,13 @@ const PROOF_ICONS: Record<ProofKind, IconName> = {
 };
 
 interface ProofCardProps {
-  control: Control<CaptureForm>;
+  form: UseFormReturn<CaptureForm>;
   index: number;
   jobId: string;
 }
 
-export function ProofCard({ control, index, jobId }: ProofCardProps): ReactNode {
+export function ProofCard({ form, index, jobId }: ProofCardProps): ReactNode {
+  const { control } = form;
   const proof = useWatch({ control, name: `proofs.${index}` });
   const { kind } = proof;
 
@@ -38,7 +40,7 @@ export function ProofCard({ control, index, jobId }: ProofCardProps): ReactNode 
           label="Docket number"
           autoCapitalize="characters"
           autoCorrect={false}
-          returnKeyType="done"
+          {...buildNextFieldProps(form, `proofs.${index}.photoUrls`)}
         />
       )}
       <Controller
@@ -55,7 +57,7 @@ export function ProofCard({ control, index, jobId }: ProofCardProps): ReactNode 
           />
         )}
       />
-      {kind !== 'docket' && <SignerFields control={control} index={index} kind={kind} />}
+      {kind !== 'docket' && <SignerFields form={form} index={index} kind={kind} />}
     </RequirementCard>
   );
 }

@@ -1,5 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { Controller, useController, useWatch, type Control } from 'react-hook-form';
+import {
+  Controller,
+  useController,
+  useWatch,
+  type FieldPath,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { buildNextFieldProps } from '@/utils/formFocus';
 import { Badge } from '@/components/ui/Badge';
 import { NumberField } from '@/components/ui/NumberField';
 import { SelectSheet } from '@/components/ui/SelectSheet';
@@ -13,16 +20,30 @@ import { RequirementCard } from './RequirementCard';
 import { VarianceReasonField } from './VarianceReasonField';
 
 interface QuantityCardProps {
-  control: Control<CaptureForm>;
+  form: UseFormReturn<CaptureForm>;
   index: number;
   stop: JobStop;
 }
 
-export function QuantityCard({ control, index, stop }: QuantityCardProps): ReactNode {
+/** Returns the first field of the card that follows the line at `index`. */
+function findNextCardField(
+  { lines, proofs }: CaptureForm,
+  index: number,
+): FieldPath<CaptureForm> | null {
+  if (index + 1 < lines.length) return `lines.${index + 1}.quantity`;
+  if (!proofs[0]) return null;
+  return proofs[0].kind === 'docket' ? 'proofs.0.docketNo' : 'proofs.0.photoUrls';
+}
+
+export function QuantityCard({ form, index, stop }: QuantityCardProps): ReactNode {
+  const { control } = form;
   const line = useWatch({ control, name: `lines.${index}` });
   const { field: unitField } = useController({ control, name: `lines.${index}.unit` });
   const [isChoosingUnit, setIsChoosingUnit] = useState(false);
   const variance = calculateLineVariance(line, stop);
+  const nextFieldName = variance?.needsReason
+    ? (`lines.${index}.varianceReason` as const)
+    : findNextCardField(form.getValues(), index);
 
   return (
     <RequirementCard
@@ -51,6 +72,7 @@ export function QuantityCard({ control, index, stop }: QuantityCardProps): React
             error={fieldState.error?.message}
             onChangeText={field.onChange}
             onPressUnit={() => setIsChoosingUnit(true)}
+            {...(nextFieldName && buildNextFieldProps(form, nextFieldName))}
           />
         )}
       />

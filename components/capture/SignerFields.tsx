@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Controller, useController, useWatch, type Control } from 'react-hook-form';
+import { Controller, useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { buildNextFieldProps } from '@/utils/formFocus';
 import { SignatureField } from '@/components/media/SignatureField';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -13,7 +14,7 @@ import {
 import { joinWithAnd } from '@/utils/textFormat';
 
 interface SignerFieldsProps {
-  control: Control<CaptureForm>;
+  form: UseFormReturn<CaptureForm>;
   index: number;
   kind: 'pop' | 'pod';
 }
@@ -23,7 +24,8 @@ function describeLine(line: LineValues): string {
   return measurement ? `${formatMeasurement(measurement)} ${line.product}` : line.product;
 }
 
-export function SignerFields({ control, index, kind }: SignerFieldsProps): ReactNode {
+export function SignerFields({ form, index, kind }: SignerFieldsProps): ReactNode {
+  const { control } = form;
   const lines = useWatch({ control, name: 'lines' });
   const {
     field: { value: noSignerAvailable, onChange: setNoSignerAvailable },
@@ -40,7 +42,7 @@ export function SignerFields({ control, index, kind }: SignerFieldsProps): React
             label={SIGNER_LABELS[kind]}
             autoCapitalize="words"
             autoCorrect={false}
-            returnKeyType="done"
+            {...buildNextFieldProps(form, `proofs.${index}.signatureUrl`)}
           />
           <Controller
             control={control}

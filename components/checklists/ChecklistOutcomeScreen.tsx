@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { getChecklistOutcome, type ChecklistSubmission } from '@/server/src/domain/checklists';
 import { AnswerList } from './AnswerList';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 
 interface ChecklistOutcomeScreenProps {
   submission: ChecklistSubmission;
@@ -29,9 +29,7 @@ export function ChecklistOutcomeScreen({
       />
       {failedAnswers.length > 0 && (
         <>
-          <Text variant="overline" color="muted">
-            Reported to your allocator
-          </Text>
+          <SectionHeading>Reported to your allocator</SectionHeading>
           <AnswerList answers={failedAnswers} />
         </>
       )}

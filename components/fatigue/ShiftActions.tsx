@@ -5,6 +5,7 @@ import { Row } from '@/components/ui/Layout';
 import { useActiveShift } from '@/hooks/shifts/useActiveShift';
 import type { WorkStatus } from '@/server/src/domain/fatigueEvents';
 import { RestButton } from './RestButton';
+import { StartShiftButton } from '@/components/shifts/StartShiftButton';
 
 interface ShiftActionsProps {
   status: WorkStatus;
@@ -14,15 +15,7 @@ interface ShiftActionsProps {
 /** The footer that starts and ends work and rest. */
 export function ShiftActions({ status, onRestEnded }: ShiftActionsProps): ReactNode {
   const shift = useActiveShift();
-  if (!shift) {
-    return (
-      <Button
-        icon="clipboard-outline"
-        label="Start shift"
-        onPress={() => router.push('/driver/shift/vehicle')}
-      />
-    );
-  }
+  if (!shift) return <StartShiftButton />;
   return (
     <Row align="stretch">
       <Button

@@ -15,15 +15,21 @@ export interface DriverJobProps {
   shift: Shift;
 }
 
-/** Renders the job of the route's `id`. Without an open shift, it asks for the pre-start first. */
-export function DriverJobGate({
-  children,
-}: {
+interface DriverJobGateProps {
+  /** Replaces the open shift. It may be a closed one. */
+  shiftId?: string;
   children: (props: DriverJobProps) => ReactNode;
-}): ReactNode {
+}
+
+/**
+ * Renders the job of the route's `id`. Without a shift, an unfinished job asks for the pre-start
+ * first, and a completed one opens its receipt.
+ */
+export function DriverJobGate({ shiftId, children }: DriverJobGateProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const job = useRecord('jobs', id);
-  const shift = useActiveShift();
+  const activeShift = useActiveShift();
+  const shift = useRecord('shifts', shiftId) ?? activeShift;
 
   if (!job) {
     return (
@@ -41,7 +47,7 @@ export function DriverJobGate({
       </Screen>
     );
   }
-  if (!shift)
-    return <Redirect href={{ pathname: '/driver/shift/vehicle', params: { jobId: id } }} />;
-  return children({ job, shift });
+  if (shift) return children({ job, shift });
+  if (job.status === 'completed') return <Redirect href={`/driver/history/${id}`} />;
+  return <Redirect href={{ pathname: '/driver/shift/vehicle', params: { jobId: id } }} />;
 }

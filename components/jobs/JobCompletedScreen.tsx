@@ -15,6 +15,7 @@ import { returnToRun } from '@/utils/navigation';
 import { formatNumber } from '@/utils/textFormat';
 import type { DriverJobProps } from './DriverJobGate';
 import { SameAgainButton } from '@/components/jobEditor/SameAgainButton';
+import { FatigueBanner } from '@/components/fatigue/FatigueBanner';
 
 export function JobCompletedScreen({ job, shift }: DriverJobProps): ReactNode {
   const { destination } = useJobRoute(job);
@@ -31,6 +32,7 @@ export function JobCompletedScreen({ job, shift }: DriverJobProps): ReactNode {
       }
     >
       <SyncBanner />
+      <FatigueBanner />
       <EmptyState
         animated
         icon="checkmark-done"

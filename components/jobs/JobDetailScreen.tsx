@@ -23,6 +23,7 @@ import { FatigueBanner } from '@/components/fatigue/FatigueBanner';
 import { JobMassCard } from '@/components/mass/JobMassCard';
 import { CorrectionButton } from '@/components/corrections/CorrectionButton';
 import { Button } from '@/components/ui/Button';
+import { StatusTransition } from './StatusTransition';
 
 export function JobDetailScreen({ job, shift }: DriverJobProps): ReactNode {
   const changes = useSeenJobChanges(job);
@@ -47,7 +48,9 @@ export function JobDetailScreen({ job, shift }: DriverJobProps): ReactNode {
       header={<StackHeader title={formatJobNumber(job)} subtitle={job.customer} />}
       footer={isWorkable ? stepActions : receiptButton}
     >
-      <JobProgress status={job.status} />
+      <StatusTransition status={job.status}>
+        <JobProgress status={job.status} />
+      </StatusTransition>
       <SyncBanner />
       <FatigueBanner />
       <JobRemovedBanner job={job} />

@@ -25,14 +25,14 @@ export function RouteStops({
 }: RouteStopsProps): ReactNode {
   const styles = useStyles();
   const { origin, destination } = useJobRoute(job);
-  const window = formatWindow(job, useTimeZone());
+  const timeWindow = formatWindow(job, useTimeZone());
 
   return (
     <View>
       {JOB_STOPS.map((stop) => {
         const isPickup = stop === 'pickup';
         const location = isPickup ? origin : destination;
-        const detail = joinDetails(location?.address, isPickup && window);
+        const detail = joinDetails(location?.address, isPickup && timeWindow);
         return (
           <Row key={stop} align="flex-start">
             <Column gap="xs" align="center" style={styles.rail}>

@@ -9,15 +9,10 @@ import { useDepartureContext } from '@/hooks/mass/useDepartureContext';
 import { useSession } from '@/hooks/session/useSession';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { isJobInProgress } from '@/server/src/domain/jobs';
-import {
-  CAPTURE_STEP_KINDS,
-  getNextStepKind,
-  getStepStop,
-  type JobStepKind,
-} from '@/server/src/domain/jobSteps';
+import { getNextStepKind, type JobStepKind } from '@/server/src/domain/jobSteps';
 import { findMassBlock } from '@/server/src/domain/mass';
 import type { Job, Shift } from '@/services/api/generated/api.schemas';
-import { buildCaptureHref } from '@/services/jobs/captureDrafts';
+import { findStepFormHref } from '@/services/jobs/captureDrafts';
 import { submitJobStep } from '@/services/jobs/submitJobStep';
 import { formatJobNumber } from '@/utils/jobFormat';
 
@@ -35,8 +30,8 @@ export function StepButton({ job, shift, ...buttonProps }: StepButtonProps): Rea
   const [skippedJob, setSkippedJob] = useState<Job | null>(null);
 
   const performStep = useSaveAction(async (kind: JobStepKind) => {
-    const stop = getStepStop(kind);
-    if (kind === CAPTURE_STEP_KINDS[stop]) router.push(buildCaptureHref(job.id, stop));
+    const formHref = findStepFormHref(job.id, kind);
+    if (formHref) router.push(formHref);
     else if (kind === 'depart' && massBlock) router.push(`/driver/jobs/${job.id}/mass`);
     else await submitJobStep(session, { job, shift, kind });
   });

@@ -34,6 +34,7 @@ import { showToast } from '@/utils/toast';
 import { AxleGroupsCard } from './AxleGroupsCard';
 import { GrossCard } from './GrossCard';
 import { MassResultBanner } from './MassResultBanner';
+import { CorrectionButton } from '@/components/corrections/CorrectionButton';
 
 function MassFormScreen({ job, shift, vehicle }: DriverJobProps & { vehicle: Vehicle }): ReactNode {
   const session = useSession();
@@ -45,6 +46,7 @@ function MassFormScreen({ job, shift, vehicle }: DriverJobProps & { vehicle: Veh
   const [mismatchedWeights, setMismatchedWeights] = useState<Weights | null>(null);
   const [isCheckingCml, setIsCheckingCml] = useState(false);
   const isDepartNext = getNextStepKind(job.steps) === 'depart';
+  const wasOverLimit = job.massRecords.some((record) => record.overLimit);
   const subtitle = joinDetails(vehicle.rego, vehicle.configuration);
 
   async function departPickup(): Promise<void> {
@@ -97,6 +99,7 @@ function MassFormScreen({ job, shift, vehicle }: DriverJobProps & { vehicle: Veh
       <JobRemovedBanner job={job} />
       <GrossCard {...formProps} suggestedKg={getSuggestedGrossKg(job, vehicle)} />
       {limits.axleGroups.length > 0 && <AxleGroupsCard {...formProps} />}
+      {wasOverLimit && <CorrectionButton job={job} />}
       {mismatchedWeights && (
         <ConfirmDialog
           title="Check the axle weights"

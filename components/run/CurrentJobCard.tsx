@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { RouteStops } from '@/components/jobs/RouteStops';
 import { StepButton } from '@/components/jobs/StepButton';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { StartShiftButton } from '@/components/shifts/StartShiftButton';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
@@ -16,8 +16,15 @@ import type { Job } from '@/services/api/generated/api.schemas';
 import { formatJobNumber, formatLoad } from '@/utils/jobFormat';
 import { ChangedBadge } from './ChangedBadge';
 import { NavigateButton } from '@/components/tracking/NavigateButtons';
+import { StatusTransition } from '@/components/jobs/StatusTransition';
 
-export function CurrentJobCard({ job, position }: { job: Job; position: number }): ReactNode {
+export function CurrentJobCard({
+  job,
+  sequenceNumber,
+}: {
+  job: Job;
+  sequenceNumber: number;
+}): ReactNode {
   const shift = useActiveShift();
   return (
     <Card variant="hero">
@@ -25,13 +32,15 @@ export function CurrentJobCard({ job, position }: { job: Job; position: number }
         <Column>
           <Row gap="sm">
             <Text grow variant="overline">
-              Job {position} · {formatJobNumber(job)}
+              Job {sequenceNumber} · {formatJobNumber(job)}
             </Text>
             <ChangedBadge job={job} />
-            <Badge
-              tone={job.status === 'planned' ? 'info' : 'accent'}
-              label={JOB_STATUS_BADGES[job.status].label}
-            />
+            <StatusTransition status={job.status}>
+              <Badge
+                tone={job.status === 'planned' ? 'info' : 'accent'}
+                label={JOB_STATUS_BADGES[job.status].label}
+              />
+            </StatusTransition>
           </Row>
           <RouteStops job={job} nameVariant="subtitle" />
           <Divider />
@@ -45,6 +54,14 @@ export function CurrentJobCard({ job, position }: { job: Job; position: number }
             </Text>
             <Icon name="chevron-forward" color="muted" />
           </Row>
+          {job.notes !== '' && (
+            <Row gap="sm" align="flex-start">
+              <Icon name="information-circle-outline" color="muted" />
+              <Text grow numberOfLines={3}>
+                {job.notes}
+              </Text>
+            </Row>
+          )}
         </Column>
       </Touchable>
       {shift ? (
@@ -53,12 +70,7 @@ export function CurrentJobCard({ job, position }: { job: Job; position: number }
           <StepButton flex={1} variant="accent" job={job} shift={shift} />
         </Row>
       ) : (
-        <Button
-          variant="accent"
-          icon="clipboard-outline"
-          label="Start shift"
-          onPress={() => router.push('/driver/shift/vehicle')}
-        />
+        <StartShiftButton variant="accent" />
       )}
     </Card>
   );

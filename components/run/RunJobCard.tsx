@@ -12,13 +12,22 @@ import { formatTime } from '@/utils/dateFormat';
 import { formatLoad, formatRoute, formatWindow } from '@/utils/jobFormat';
 import { joinDetails } from '@/utils/textFormat';
 import { ChangedBadge } from './ChangedBadge';
+import { getDocketNo } from '@/server/src/domain/captures';
 
-export function RunJobCard({ job, position }: { job: Job; position: number }): ReactNode {
+export function RunJobCard({
+  job,
+  sequenceNumber,
+}: {
+  job: Job;
+  sequenceNumber: number;
+}): ReactNode {
   const route = useJobRoute(job);
   const timeZone = useTimeZone();
   const { completedAt } = job;
   const isChanged = !completedAt && job.changedFields.length > 0;
   const addresses = [route.origin?.address, route.destination?.address].filter(Boolean).join(' → ');
+  const docketNo = getDocketNo(job);
+  const load = joinDetails(formatLoad(job), docketNo !== null && `Docket ${docketNo}`);
   const time = completedAt ? formatTime(completedAt, timeZone) : formatWindow(job, timeZone);
 
   return (
@@ -31,12 +40,12 @@ export function RunJobCard({ job, position }: { job: Job; position: number }): R
         {completedAt ? (
           <Tile tone="success" icon="checkmark" />
         ) : (
-          <Tile tone={isChanged ? 'warning' : 'primary'} text={String(position)} />
+          <Tile tone={isChanged ? 'warning' : 'primary'} text={String(sequenceNumber)} />
         )}
         <Column grow gap="xxs">
           <Text variant="item">{formatRoute(route)}</Text>
           <Text variant="caption" color="muted">
-            {completedAt || addresses === '' ? formatLoad(job) : addresses}
+            {completedAt || addresses === '' ? load : addresses}
           </Text>
           <Row gap="sm">
             <Text grow variant="caption">

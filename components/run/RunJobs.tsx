@@ -1,66 +1,51 @@
-import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import type { ReactNode } from 'react';
+import { StartShiftButton } from '@/components/shifts/StartShiftButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { useActiveShift } from '@/hooks/shifts/useActiveShift';
 import type { Run } from '@/server/src/domain/runs';
 import type { Job } from '@/services/api/generated/api.schemas';
 import { CurrentJobCard } from './CurrentJobCard';
-import { RunJobCard } from './RunJobCard';
+import { RunActions } from './RunActions';
+import { getSequenceNumber, RunJobList } from './RunJobList';
 
-export function RunJobs({
-  run: { currentJob, unfinishedJobs, completedJobs },
-}: {
-  run: Run<Job>;
-}): ReactNode {
-  const [prefersCompleted, setPrefersCompleted] = useState(false);
-  const allJobs = [...completedJobs, ...unfinishedJobs];
-  if (allJobs.length === 0) {
-    return (
-      <EmptyState
-        icon="list-outline"
-        title="No jobs on your run"
-        message="Jobs appear here as soon as your allocator plans them."
-      />
-    );
-  }
-
-  const sections = [
-    { title: 'Up next', jobs: unfinishedJobs.filter((job) => job !== currentJob) },
-    { title: 'Completed', jobs: completedJobs },
-  ].filter(({ jobs }) => jobs.length > 0);
-  const [shownSection, otherSection] = prefersCompleted ? sections.reverse() : sections;
-
+function NoCurrentJob({ hasCompletedJobs }: { hasCompletedJobs: boolean }): ReactNode {
+  const shift = useActiveShift();
   return (
     <>
-      {currentJob ? (
-        <CurrentJobCard job={currentJob} position={allJobs.indexOf(currentJob) + 1} />
-      ) : (
+      {hasCompletedJobs ? (
         <EmptyState
           icon="checkmark-done"
           tone="success"
           title="Your run is done"
           message="Any new job will appear here."
         />
+      ) : (
+        <EmptyState
+          icon="list-outline"
+          title="No jobs on your run"
+          message="Jobs appear here as soon as your allocator plans them."
+        />
       )}
-      {shownSection && (
-        <Row>
-          <Text grow role="heading" variant="section">
-            {shownSection.title}
-          </Text>
-          {otherSection && (
-            <Button
-              size="compact"
-              variant="text"
-              label={`${otherSection.title} (${otherSection.jobs.length})`}
-              onPress={() => setPrefersCompleted(!prefersCompleted)}
-            />
-          )}
-        </Row>
+      {!shift && <StartShiftButton />}
+    </>
+  );
+}
+
+/** The actions follow the jobs that remain, so completed jobs never push them out of view. */
+export function RunJobs({ run }: { run: Run<Job> }): ReactNode {
+  const { currentJob, unfinishedJobs, completedJobs } = run;
+  const hasNextJobs = unfinishedJobs.length > 1;
+
+  return (
+    <>
+      {currentJob ? (
+        <CurrentJobCard job={currentJob} sequenceNumber={getSequenceNumber(run, currentJob)} />
+      ) : (
+        <NoCurrentJob hasCompletedJobs={completedJobs.length > 0} />
       )}
-      {shownSection?.jobs.map((job) => (
-        <RunJobCard key={job.id} job={job} position={allJobs.indexOf(job) + 1} />
-      ))}
+      {hasNextJobs && <RunJobList run={run} />}
+      <RunActions />
+      {!hasNextJobs && <RunJobList run={run} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { FatigueChecklistModal } from '@/components/fatigue/FatigueChecklistModa
 import { Button } from '@/components/ui/Button';
 import { useActiveTemplate } from '@/hooks/checklists/useActiveTemplate';
 import { useActiveShift } from '@/hooks/shifts/useActiveShift';
+import { useTrackingStatus } from '@/hooks/tracking/useTrackingStatus';
 import { getChecklistOutcome, type ChecklistSubmission } from '@/server/src/domain/checklists';
 import { goBack, returnToRun } from '@/utils/navigation';
 
@@ -15,16 +16,21 @@ interface PrestartOutcomeProps {
   jobId: string | undefined;
 }
 
-/** The fatigue checklist, where the company has one, comes between the pre-start and the run. */
+/**
+ * Before the run come the fatigue checklist, where the company has one, and Location sharing, until
+ * the driver has answered the system's prompts.
+ */
 function PassedOutcome({ prestart, rego, jobId }: PrestartOutcomeProps): ReactNode {
   const shift = useActiveShift();
   const fatigueTemplate = useActiveTemplate('fatigue');
+  const trackingStatus = useTrackingStatus();
   const [isCheckingFatigue, setIsCheckingFatigue] = useState(false);
 
   function continueToWork(): void {
     setIsCheckingFatigue(false);
     returnToRun();
     if (jobId) router.push(`/driver/jobs/${jobId}`);
+    if (trackingStatus === 'undetermined') router.push('/driver/location');
   }
 
   return (

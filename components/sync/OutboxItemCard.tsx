@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PhotoGrid } from '@/components/media/PhotoGrid';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
@@ -9,13 +10,13 @@ import { Row } from '@/components/ui/Layout';
 import { ERROR_MESSAGES } from '@/constants/errorMessages';
 import { useTimeZone } from '@/hooks/session/useAccount';
 import { useSession } from '@/hooks/session/useSession';
-import { useFixAction } from '@/hooks/sync/useFixAction';
 import { useRecords } from '@/hooks/sync/useRecords';
 import { useToday } from '@/hooks/useClock';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { getOperation, type OutboxItem } from '@/services/sync/outboxItem';
 import { formatDayAndTime } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/textFormat';
+import { findFixHref } from './fixHref';
 
 interface OutboxItemCardProps {
   item: OutboxItem;
@@ -39,7 +40,7 @@ export function OutboxItemCard(props: OutboxItemCardProps): ReactNode {
   const images = (operation.getMedia?.(item.payload) ?? []).filter(({ mime }) =>
     mime.startsWith('image/'),
   );
-  const fixItem = useFixAction(item);
+  const fixHref = findFixHref(item);
   const retryItem = useSaveAction(() => outbox.retry(item.id));
 
   return (
@@ -63,7 +64,9 @@ export function OutboxItemCard(props: OutboxItemCardProps): ReactNode {
               onPress={onDiscard}
             />
             <Button flex={1} size="compact" variant="outline" label="Retry" onPress={retryItem} />
-            {fixItem && <Button flex={1} size="compact" label="Fix" onPress={fixItem} />}
+            {fixHref !== null && (
+              <Button flex={1} size="compact" label="Fix" onPress={() => router.push(fixHref)} />
+            )}
           </Row>
         </>
       )}

@@ -9,8 +9,10 @@ import { buildCaptureDraftKey } from '@/services/jobs/captureDrafts';
 import {
   buildCaptureForm,
   convertFormToCaptures,
+  convertStepToForm,
   type CaptureForm,
 } from '@/services/jobs/captureForm';
+import { findRefusedCapture } from '@/services/jobs/captureSteps';
 import { captureFormSchema } from '@/services/jobs/captureValidation';
 import { submitJobStep } from '@/services/jobs/submitJobStep';
 import { useSession } from '../session/useSession';
@@ -31,15 +33,17 @@ export function useCaptureForm(job: Job, shift: Shift, stop: JobStop): CaptureFo
   const locationId = getStopLocationId(job, stop);
   const signerKey = `lastSigner.${locationId}`;
 
-  const [defaultValues] = useState(() =>
-    buildCaptureForm({
+  const [defaultValues] = useState(() => {
+    const refusedCapture = findRefusedCapture(session, job.id, stop);
+    return buildCaptureForm({
       job,
       stop,
       requiredTemplates: getRequiredTemplates(job.requires, stop, templates),
       lastSignerName: drafts.read<string>(signerKey) ?? '',
-      draft: drafts.read<CaptureForm>(draftKey),
-    }),
-  );
+      draft:
+        drafts.read<CaptureForm>(draftKey) ?? (refusedCapture && convertStepToForm(refusedCapture)),
+    });
+  });
   const form = useForm<CaptureForm>({ defaultValues, resolver: zodResolver(captureFormSchema) });
   useDraftAutosave(draftKey, form);
 

@@ -22,3 +22,12 @@ test('acceptance check 12: Depart after 12 h of work is blocked with a rest noti
   expect(screen.getByRole('button', { name: /Correct my hours/ })).toBeOnTheScreen();
   expect(getRecords(app.session).jobs[job.id].status).toBe('loaded');
 });
+
+test('5 h 15 min of work without a rest warns, and does not block Depart', async () => {
+  const { company } = await setUpWorkedShift(5.25, 'load');
+  const app = await launchApp(company.driver);
+  expect(await screen.findByText("Stop for 15 min as soon as it's safe.")).toBeOnTheScreen();
+
+  await app.tap('Depart');
+  expect(await screen.findByRole('button', { name: 'Arrive' })).toBeOnTheScreen();
+});

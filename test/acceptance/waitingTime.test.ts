@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { getJob } from '@/server/test/support/apiActions';
 import { findRegistration, locationSystem } from '../support/fakes/locationSystem';
 import { launchApp } from '../support/testApp';
-import { setUpJob } from '../support/testCompany';
+import { setUpCompany, setUpJob } from '../support/testCompany';
 import { waitUntilSynced } from '../support/testRuntime';
-import { createTrackedDevice, getWaitEvents, MINUTE_MS } from '../support/trackedDevice';
+import { createTrackedDevice, getWaitEvents } from '../support/trackedDevice';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 async function launchOnShift(systemOverrides) {
   const setup = await setUpJob({ lastStepKind: 'start' });
@@ -23,15 +24,32 @@ test('acceptance check 8: 60 s inside a 200 m fence and leaving 30 min later spe
   ]);
   expect(await screen.findByText(/At North Quarry since .* Tap Arrive/)).toBeOnTheScreen();
 
-  await device.reportPosition(company.origin, 12 * MINUTE_MS);
+  await device.reportPosition(company.origin, 12 * MS_PER_MINUTE);
   expect(await screen.findByText('Waiting 12 min')).toBeOnTheScreen();
-  await device.reportPosition(company.origin, 17.5 * MINUTE_MS);
+  await device.reportPosition(company.origin, 17.5 * MS_PER_MINUTE);
   await device.exitGeofence();
 
   await waitUntilSynced(app.session);
   expect((await getJob(allocator, job)).waitEvents).toMatchObject([
     { locationId: company.origin.id, source: 'gps', minutes: 30 },
   ]);
+});
+
+test("opens Location sharing after a new driver's pre-start", async () => {
+  const { company } = await setUpCompany();
+  const device = createTrackedDevice({
+    permissions: { foreground: 'undetermined', background: 'undetermined' },
+  });
+  const app = await launchApp(company.driver, { device });
+  await app.tap(/XQ41TR/);
+  await app.tap('Yes');
+  await screen.findByText('Are the mirrors clean?');
+  await app.tap('Yes');
+  await app.tap('Continue');
+
+  expect(await screen.findByRole('heading', { name: 'Location sharing' })).toBeOnTheScreen();
+  await app.tap('Not now');
+  expect(await screen.findByRole('heading', { name: 'Your run' })).toBeOnTheScreen();
 });
 
 test('explains what is shared, then asks for foreground, background and notifications', async () => {

@@ -1,33 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  buildProof,
-  editJob,
-  getJob,
-  getWorkingSet,
-  PNG_BASE64,
-} from '@/server/test/support/apiActions';
+import { TextInput } from 'react-native';
+import { buildProof, editJob, getWorkingSet, PNG_BASE64 } from '@/server/test/support/apiActions';
+import { openCaptureForm, waitForStep } from '../support/captureActions';
 import { launchApp } from '../support/testApp';
 import { setUpJob } from '../support/testCompany';
 import { getOutboxItems, getRecords, waitUntilSynced } from '../support/testRuntime';
 import { waitUntil } from '../support/waitUntil';
 
-async function openForm(formName, requires) {
-  const lastStepKind = formName === 'Load' ? 'arrive_pickup' : 'arrive_drop';
-  const context = await setUpJob({ plan: { requires }, lastStepKind });
-  const app = await launchApp(context.company.driver);
-  await app.tap(formName);
-  return { ...context, app };
-}
-
-function waitForStep({ allocator, job }, kind) {
-  return waitUntil(async () =>
-    (await getJob(allocator, job)).steps.find((step) => step.kind === kind),
-  );
-}
-
 describe('quantities', () => {
   test('stores the chosen unit', async () => {
-    const { app, ...context } = await openForm('Load', { quantities: true });
+    const { app, ...context } = await openCaptureForm('Load', { quantities: true });
     await app.tap('Unit: t');
     await app.tap('Kilograms');
     await app.fill('Road base quantity', '19,500');
@@ -37,8 +19,16 @@ describe('quantities', () => {
     ]);
   });
 
+  test('moves focus from the last quantity to the docket number', async () => {
+    await openCaptureForm('Load', { quantities: true, docket: true });
+    fireEvent(await screen.findByLabelText('Road base quantity'), 'submitEditing');
+    const getFocusedLabel = () =>
+      TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label'];
+    expect(await waitUntil(getFocusedLabel)).toBe('Docket number');
+  });
+
   test('asks for confirmation of a pickup more than 50% off the plan', async () => {
-    const { app } = await openForm('Load', { quantities: true });
+    const { app } = await openCaptureForm('Load', { quantities: true });
     await app.fill('Road base quantity', '195');
     await app.tap('Confirm load');
     expect(
@@ -49,7 +39,7 @@ describe('quantities', () => {
 
 describe('photos and signatures', () => {
   test('restores the draft and attaches the photo once after the app is killed behind the camera', async () => {
-    const { app } = await openForm('Load', { docket: true });
+    const { app } = await openCaptureForm('Load', { docket: true });
     const { camera } = app.device.services;
     await app.fill('Docket number', 'NQ1');
     camera.takePhoto.mockReturnValueOnce(new Promise(() => undefined));
@@ -68,7 +58,7 @@ describe('photos and signatures', () => {
   });
 
   test('offers the system settings when camera permission is denied', async () => {
-    const { app } = await openForm('Load', { docket: true });
+    const { app } = await openCaptureForm('Load', { docket: true });
     app.device.services.camera.takePhoto.mockResolvedValue({ status: 'denied' });
     await app.tap('Take a photo of the docket');
     await screen.findByText('Camera access is off');
@@ -77,14 +67,14 @@ describe('photos and signatures', () => {
   });
 
   test('refuses an untouched signature pad', async () => {
-    const { app } = await openForm('Unload', { pod: true });
+    const { app } = await openCaptureForm('Unload', { pod: true });
     await app.tap('Get a signature');
     await app.tap('Save signature');
     expect(await screen.findByText('Sign in the box first')).toBeOnTheScreen();
   });
 
   test('refuses a signature pad that was signed and cleared', async () => {
-    const { app } = await openForm('Unload', { pod: true });
+    const { app } = await openCaptureForm('Unload', { pod: true });
     await app.tap('Get a signature');
     fireEvent.press(await screen.findByLabelText('Signature pad'));
     await app.tap('Clear');
@@ -93,7 +83,7 @@ describe('photos and signatures', () => {
   });
 
   test('completes with only a photo when no signer is available', async () => {
-    const { app, ...context } = await openForm('Unload', { pod: true });
+    const { app, ...context } = await openCaptureForm('Unload', { pod: true });
     await app.tap('No signer available');
     await app.takePhoto('Take a photo of the load');
     await app.tap('Complete');
@@ -118,7 +108,7 @@ describe('photos and signatures', () => {
 
 describe('submitting', () => {
   test('queues one step when Complete is tapped twice', async () => {
-    const { app } = await openForm('Unload', {});
+    const { app } = await openCaptureForm('Unload', {});
     app.device.setOffline(true);
     const button = await screen.findByRole('button', { name: 'Complete' });
     fireEvent.press(button);
@@ -130,7 +120,7 @@ describe('submitting', () => {
   });
 
   test('reports a failed storage write and keeps the status', async () => {
-    const { app, job } = await openForm('Unload', {});
+    const { app, job } = await openCaptureForm('Unload', {});
     app.device.services.storage.isFull = true;
     await app.tap('Complete');
     await screen.findByText("Couldn't save on this phone");
@@ -138,7 +128,7 @@ describe('submitting', () => {
   });
 
   test('keeps a failed checklist attempt beside the passed one', async () => {
-    const { app, company, driver, ...context } = await openForm('Load', {});
+    const { app, company, driver, ...context } = await openCaptureForm('Load', {});
     const requires = {
       ...context.job.requires,
       checklistTemplateIds: [company.restraintTemplate.id],
@@ -153,40 +143,5 @@ describe('submitting', () => {
       ({ type }) => type === 'load_restraint',
     );
     expect(attempts.map(({ result }) => result).sort()).toEqual(['failed', 'passed']);
-  });
-
-  test('reaches the draft of a reassigned job from the sync screen', async () => {
-    const { app, company, ...context } = await openForm('Load', { quantities: true });
-    await app.fill('Road base quantity', '19.5');
-    await editJob(context.allocator, context.job, { driverId: company.otherDriver.id });
-    await screen.findByText('This job was taken off your run');
-
-    const restartedApp = await app.restart('/sync');
-    await restartedApp.tap('Continue');
-    await restartedApp.tap('Confirm load');
-
-    expect((await waitForStep(context, 'load')).quantities).toMatchObject([{ quantity: 19.5 }]);
-  });
-
-  test('sends a refused step again after it is fixed in its form', async () => {
-    const { app, ...context } = await openForm('Load', { quantities: true });
-    const { network } = app.device;
-    network.intercept = (config, send) =>
-      send(
-        config.url.includes('/steps/') && {
-          data: config.data.replace('"quantity":19.5', '"quantity":0'),
-        },
-      );
-    await app.fill('Road base quantity', '19.5');
-    await app.tap('Confirm load');
-
-    await app.tap('1 record not accepted');
-    await app.tap('Fix');
-    await screen.findByDisplayValue('19.5');
-    await app.fill('Road base quantity', '21');
-    await app.tap('Confirm load');
-    await waitUntilSynced(app.session);
-
-    expect((await waitForStep(context, 'load')).quantities).toMatchObject([{ quantity: 21 }]);
   });
 });

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { getJob, getWorkingSet } from '@/server/test/support/apiActions';
 import { parseInZone } from '@/utils/dateFormat';
-import { MS_PER_HOUR, MS_PER_MINUTE, setUpWorkedShift } from '../support/fatigueSetup';
+import { setUpWorkedShift } from '../support/fatigueSetup';
 import { launchApp } from '../support/testApp';
 import { saveRecord, setUpCompany } from '../support/testCompany';
 import { getRecords, waitUntilSynced } from '../support/testRuntime';
 import { waitUntil } from '../support/waitUntil';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/server/src/domain/time';
 
 const FATIGUE_TAB = { url: '/driver/fatigue' };
 
@@ -162,4 +163,21 @@ test('an allocator closes a forgotten shift at its last activity', async () => {
   await screen.findByText('Shift closed');
   await waitUntilSynced(app.session);
   expect((await getWorkingSet(driver)).shifts).toMatchObject([{ endAt: shift.startAt }]);
+});
+
+test('an allocator closes a shift at the current time by default', async () => {
+  const { company, driver, getShiftInstant } = await setUpWorkedShift(20);
+  const app = await launchApp(company.allocator, { url: `/allocator/runs/${company.driver.id}` });
+  await app.tap('Close shift');
+  await app.tap('Close the shift');
+  await screen.findByText('Shift closed');
+  await waitUntilSynced(app.session);
+  const [{ endAt }] = (await getWorkingSet(driver)).shifts;
+  expect(Date.parse(endAt)).toBeGreaterThanOrEqual(Date.parse(getShiftInstant(20)));
+});
+
+test('the completion screen warns of an overdue rest before Same again', async () => {
+  const { company, job } = await setUpWorkedShift(6, 'complete');
+  await launchApp(company.driver, { url: `/driver/jobs/${job.id}/completed` });
+  expect(await screen.findByText('Rest due now')).toBeOnTheScreen();
 });

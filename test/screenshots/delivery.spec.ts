@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { advanceJob, createJob, startShift } from '@/server/test/support/apiActions';
 import { test } from '../support/browser/demoFixtures';
 
 test('sign-in', async ({ openPhone }) => {
@@ -70,10 +71,52 @@ test('a delivery', async ({ openPhone, getDemoUser }) => {
   await phone.captureScreen('sync-pending');
 });
 
+test('a draft, a finished run and a recorded step', async ({ openPhone, server, company }) => {
+  const allocator = await server.signInThroughApi(company.allocator);
+  const job = await createJob(allocator, company, { requires: { quantities: true, docket: true } });
+  const phone = await openPhone(company.driver);
+  for (const name of [/XQ41TR/, 'Yes', 'No']) await phone.tap(name);
+  await phone.captureScreen('checklist-passed');
+
+  await phone.setOffline(true);
+  for (const name of ['Continue', 'Start job', 'Arrive', 'Load']) await phone.tap(name);
+  await phone.fill('Road base quantity', '19.5');
+  await phone.page.keyboard.press('Enter');
+  await expect(phone.page.getByLabel('Docket number')).toBeFocused();
+  await phone.fill('Docket number', 'NQ48213');
+  for (const name of ['Back', /waiting to sync/]) await phone.tap(name);
+  await phone.captureScreen('sync-draft');
+
+  await phone.setOffline(false);
+  for (const name of ['Continue', 'Take a photo of the docket', 'Confirm load', 'Back'])
+    await phone.tap(name);
+  for (const name of ['Depart', 'Arrive', 'Unload', 'Complete', 'Back to your run'])
+    await phone.tap(name);
+  await phone.captureScreen('run-done');
+  await phone.page.goto(`/driver/jobs/${job.id}/load`);
+  await expect(phone.getText('Already recorded')).toBeVisible();
+  await phone.captureScreen('load-recorded');
+});
+
+test('a run of 60 jobs', async ({ openPhone, server, company }) => {
+  const allocator = await server.signInThroughApi(company.allocator);
+  const driver = await server.signInThroughApi(company.driver);
+  const job = await createJob(allocator, company, {
+    customer: 'Greater Western Metropolitan Infrastructure Alliance Joint Venture',
+    notes: 'Call the spotter on UHF 14 before you reverse. '.repeat(8),
+  });
+  await advanceJob(driver, job, await startShift(driver, company), 'start');
+  for (let index = 1; index < 60; index++) await createJob(allocator, company);
+  const phone = await openPhone(company.driver);
+  await expect(phone.getText('Up next')).toBeVisible();
+  await phone.captureScreen('run-long-text');
+  await phone.getText('End shift').scrollIntoViewIfNeeded();
+  await phone.captureScreen('run-many-jobs');
+});
+
 test('proof review and alerts', async ({ openPhone, getDemoUser }) => {
   const phone = await openPhone(getDemoUser('Allocator One'));
   await phone.tap(/^Alerts, /);
-  await phone.captureScreen('alerts');
   await phone.tap(/Quantity differs/);
   await phone.captureScreen('alert-detail');
   await phone.tap(/Open the job/);

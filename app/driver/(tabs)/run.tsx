@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { RunJobs } from '@/components/run/RunJobs';
 import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { useDriverRun } from '@/hooks/jobs/useDriverRun';
@@ -14,10 +13,8 @@ import { sumDeliveredTonnes } from '@/server/src/domain/captures';
 import { formatCount, formatNumber, joinDetails } from '@/utils/textFormat';
 import { LocationNotice } from '@/components/tracking/LocationNotice';
 import { CurrentWaitBanner } from '@/components/waits/WaitBanner';
-import { AddLoadButtons } from '@/components/jobEditor/AddLoadButtons';
 import { FatigueBanner } from '@/components/fatigue/FatigueBanner';
 import { RestBadge } from '@/components/fatigue/RestBadge';
-import { Row } from '@/components/ui/Layout';
 
 export default function RunRoute(): ReactNode {
   const run = useDriverRun(useSession().userId);
@@ -34,6 +31,8 @@ export default function RunRoute(): ReactNode {
 
   return (
     <Screen
+      // A new current job resets the scroll offset, so that its card is in view.
+      key={run.currentJob?.id}
       header={
         <TabHeader
           title="Your run"
@@ -49,35 +48,6 @@ export default function RunRoute(): ReactNode {
         <LocationNotice />
         <CurrentWaitBanner />
         <RunJobs run={run} />
-
-        {!shift && !run.currentJob && (
-          <Button
-            icon="clipboard-outline"
-            label="Start shift"
-            onPress={() => router.push('/driver/shift/vehicle')}
-          />
-        )}
-        <AddLoadButtons />
-        <Row>
-          <Button
-            flex={1}
-            size="compact"
-            variant="text"
-            icon="megaphone-outline"
-            label="Report a problem"
-            onPress={() => router.push('/driver/problem')}
-          />
-          {shift && (
-            <Button
-              flex={1}
-              size="compact"
-              variant="text"
-              icon="log-out-outline"
-              label="End shift"
-              onPress={() => router.push('/driver/shift/end')}
-            />
-          )}
-        </Row>
       </FirstSyncState>
     </Screen>
   );

@@ -12,12 +12,14 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useRecordList } from '@/hooks/sync/useRecords';
 import { returnToRun } from '@/utils/navigation';
 import { matchesSearch } from '@/utils/search';
+import { isVehicleOutOfService } from '@/server/src/domain/vehicles';
+import { compareNames, compareStrings } from '@/server/src/domain/comparators';
 
 export default function VehicleSelectRoute(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId?: string }>();
   const [query, setQuery] = useState('');
   const [latestShift] = [...useRecordList('shifts')].sort((first, second) =>
-    second.startAt.localeCompare(first.startAt),
+    compareStrings(second.startAt, first.startAt),
   );
   const isLastUsed = (vehicle: { id: string }): boolean => vehicle.id === latestShift?.vehicleId;
   const vehicles = useRecordList('vehicles')
@@ -28,7 +30,8 @@ export default function VehicleSelectRoute(): ReactNode {
     .sort(
       (first, second) =>
         Number(isLastUsed(second)) - Number(isLastUsed(first)) ||
-        first.rego.localeCompare(second.rego),
+        Number(isVehicleOutOfService(first)) - Number(isVehicleOutOfService(second)) ||
+        compareNames(first.rego, second.rego),
     );
 
   return (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { CaptureScreen } from '@/components/capture/CaptureScreen';
-import { DriverJobGate } from '@/components/jobs/DriverJobGate';
+import { CaptureRoute } from '@/components/capture/CaptureRoute';
 
 export default function LoadRoute(): ReactNode {
-  return <DriverJobGate>{(props) => <CaptureScreen {...props} stop="pickup" />}</DriverJobGate>;
+  return <CaptureRoute stop="pickup" />;
 }
