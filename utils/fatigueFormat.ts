@@ -1,12 +1,10 @@
 import type { Tone } from '@/constants/theme';
 import type { FatigueEvaluation } from '@/server/src/domain/fatigue';
 import type { WorkStatus } from '@/server/src/domain/fatigueEvents';
-import { MS_PER_MINUTE } from '@/server/src/domain/fatigueIntervals';
 import { findWarningLeadMinutes } from '@/server/src/domain/fatigueWarnings';
 import { formatDay, formatDuration, formatTime, getLocalDate } from './dateFormat';
 import { formatCount } from './textFormat';
-
-const MINUTES_PER_DAY = 24 * 60;
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/server/src/domain/time';
 
 export type FatigueTone = Extract<Tone, 'success' | 'warning' | 'danger' | 'info'>;
 
@@ -22,7 +20,7 @@ export function getRemainingMinutes(deadline: string, now: string): number {
 /** Example: "3:41". */
 export function formatHoursAndMinutes(totalMinutes: number): string {
   const wholeMinutes = Math.max(0, Math.floor(totalMinutes));
-  return `${Math.floor(wholeMinutes / 60)}:${String(wholeMinutes % 60).padStart(2, '0')}`;
+  return `${Math.floor(wholeMinutes / MINUTES_PER_HOUR)}:${String(wholeMinutes % MINUTES_PER_HOUR).padStart(2, '0')}`;
 }
 
 /** Examples: "5½ hours", "24 hours", "7 days". */
@@ -30,10 +28,12 @@ export function formatPeriod(periodMinutes: number): string {
   if (periodMinutes > MINUTES_PER_DAY && periodMinutes % MINUTES_PER_DAY === 0) {
     return formatCount(periodMinutes / MINUTES_PER_DAY, 'day');
   }
-  if (periodMinutes % 60 === 0) return formatCount(periodMinutes / 60, 'hour');
-  const endsOnHalfHour = periodMinutes > 60 && periodMinutes % 60 === 30;
+  if (periodMinutes % MINUTES_PER_HOUR === 0)
+    return formatCount(periodMinutes / MINUTES_PER_HOUR, 'hour');
+  const endsOnHalfHour =
+    periodMinutes > MINUTES_PER_HOUR && periodMinutes % MINUTES_PER_HOUR === 30;
   return endsOnHalfHour
-    ? `${Math.floor(periodMinutes / 60)}½ hours`
+    ? `${Math.floor(periodMinutes / MINUTES_PER_HOUR)}½ hours`
     : formatDuration(periodMinutes);
 }
 

@@ -6,7 +6,8 @@ import {
   locationSystem,
 } from '@/test/support/fakes/locationSystem';
 import { installFakeTimers } from '@/test/support/networkFaults';
-import { createTrackedDevice, MINUTE_MS, ROAD_POSITION } from '@/test/support/trackedDevice';
+import { createTrackedDevice, ROAD_POSITION } from '@/test/support/trackedDevice';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 async function startUpdates() {
   const device = createTrackedDevice();
@@ -23,7 +24,7 @@ function createLocationProvider(systemOverrides) {
 
 test('keeps delivering fixes while the truck is parked', async () => {
   const { device, task } = await startUpdates();
-  await device.reportPosition(ROAD_POSITION, 10 * MINUTE_MS);
+  await device.reportPosition(ROAD_POSITION, 10 * MS_PER_MINUTE);
   expect(task.mock.calls[0][0]).toHaveLength(20);
 });
 

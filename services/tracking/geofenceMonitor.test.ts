@@ -11,11 +11,11 @@ import {
   createTrackedDevice,
   getWaitEvents,
   killProcess,
-  MINUTE_MS,
   ROAD_POSITION,
   startTrackedJob,
 } from '@/test/support/trackedDevice';
 import { waitUntil } from '@/test/support/waitUntil';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 // Like a locked or silenced iPhone, this speaks nothing and never calls back.
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
@@ -51,7 +51,7 @@ test('starts no wait at a location that is not the next stop', async () => {
 test('starts no wait when the truck drives through the fence in 58 s', async () => {
   const { device, session, company, job } = await startTrackedJob();
   await device.reportPosition(company.origin, 3 * 29_000, 29_000);
-  await device.reportPosition(ROAD_POSITION, 5 * MINUTE_MS);
+  await device.reportPosition(ROAD_POSITION, 5 * MS_PER_MINUTE);
   expect(getWaitEvents(session, job)).toEqual([]);
 });
 
@@ -63,7 +63,7 @@ test('gives one announcement and one wait for repeated and unpaired system geofe
 
   await device.enterGeofence(company.origin);
   for (const eventType of [2, 2, 1]) await executeTask('geofencing', { eventType, region });
-  await device.reportPosition(company.origin, 5 * MINUTE_MS);
+  await device.reportPosition(company.origin, 5 * MS_PER_MINUTE);
   expect(getWaitEvents(session, job)).toMatchObject([{ leftAt: null }]);
   expect(device.services.speech.speak).toHaveBeenCalledTimes(1);
 });
@@ -72,7 +72,7 @@ test('keeps one wait when a fix jumps 900 m', async () => {
   const { device, session, company, job } = await startTrackedJob();
   await device.enterGeofence(company.origin);
   await device.reportPosition({ ...company.origin, lat: company.origin.lat + 0.0081 }, 30_000);
-  await device.reportPosition(company.origin, 9 * MINUTE_MS);
+  await device.reportPosition(company.origin, 9 * MS_PER_MINUTE);
   await device.exitGeofence();
   expect(getWaitEvents(session, job)).toMatchObject([{ minutes: 10 }]);
 });
@@ -85,7 +85,7 @@ test('keeps one wait when the app restarts offline during it', async () => {
   await killProcess(started);
 
   const { session } = await startRuntime(device);
-  await device.reportPosition(company.origin, 9.5 * MINUTE_MS);
+  await device.reportPosition(company.origin, 9.5 * MS_PER_MINUTE);
   await device.exitGeofence();
   device.setOffline(false);
   await waitUntilSynced(session);
@@ -127,7 +127,7 @@ test('keeps a GPS wait open through Arrive and Depart, until the truck leaves', 
   const { device, session, company, job } = await startTrackedJob();
   await device.enterGeofence(company.origin);
   await queueSteps(session, job, ['arrive_pickup', 'load', 'depart']);
-  await device.reportPosition(company.origin, 4.5 * MINUTE_MS);
+  await device.reportPosition(company.origin, 4.5 * MS_PER_MINUTE);
   await device.exitGeofence();
   expect(getWaitEvents(session, job)).toMatchObject([{ source: 'gps', minutes: 5 }]);
 });
@@ -135,16 +135,16 @@ test('keeps a GPS wait open through Arrive and Depart, until the truck leaves', 
 test('keeps only the manual wait when Arrive precedes the fence entry', async () => {
   const { device, session, company, job } = await startTrackedJob();
   await queueStep(session, job.id, 'arrive_pickup');
-  await device.reportPosition(company.origin, 10 * MINUTE_MS);
+  await device.reportPosition(company.origin, 10 * MS_PER_MINUTE);
   await queueSteps(session, job, ['load', 'depart']);
-  await device.reportPosition(company.origin, 5 * MINUTE_MS);
+  await device.reportPosition(company.origin, 5 * MS_PER_MINUTE);
   expect(getWaitEvents(session, job)).toMatchObject([{ source: 'manual', minutes: 10 }]);
 });
 
 test('ends a GPS wait at Depart when the fixes have stopped', async () => {
   const { device, session, company, job } = await startTrackedJob();
   await device.enterGeofence(company.origin);
-  device.advanceClock(20 * MINUTE_MS);
+  device.advanceClock(20 * MS_PER_MINUTE);
   await queueSteps(session, job, ['arrive_pickup', 'load', 'depart']);
   expect(getWaitEvents(session, job)).toMatchObject([{ source: 'gps', minutes: 20 }]);
 });
@@ -159,13 +159,13 @@ test('counts no minute twice when the next job starts at the same location', asy
   });
   await waitUntil(() => getRecords(session).jobs[nextJob.id]);
   await device.enterGeofence(company.destination);
-  await device.reportPosition(company.destination, 10 * MINUTE_MS);
+  await device.reportPosition(company.destination, 10 * MS_PER_MINUTE);
   await queueSteps(session, job, ['arrive_drop', 'complete']);
-  await device.reportPosition(company.destination, 3 * MINUTE_MS);
+  await device.reportPosition(company.destination, 3 * MS_PER_MINUTE);
   expect(getWaitEvents(session, nextJob)).toEqual([]);
 
   await queueSteps(session, nextJob, ['start', 'arrive_pickup']);
-  await device.reportPosition(company.destination, 7 * MINUTE_MS);
+  await device.reportPosition(company.destination, 7 * MS_PER_MINUTE);
   await queueSteps(session, nextJob, ['load', 'depart']);
   await device.exitGeofence();
   expect(getWaitEvents(session, job)).toMatchObject([{ minutes: 10 }]);
@@ -176,7 +176,7 @@ test('closes the open wait at End shift while offline', async () => {
   const { device, session, company, shift, job } = await startTrackedJob();
   device.setOffline(true);
   await device.enterGeofence(company.origin);
-  device.advanceClock(15 * MINUTE_MS);
+  device.advanceClock(15 * MS_PER_MINUTE);
   const endAt = device.services.clock.now().toISOString();
   await session.outbox.enqueue('shiftEnd', { id: randomUUID(), shiftId: shift.id, endAt });
   expect(getWaitEvents(session, job)).toMatchObject([{ minutes: 15 }]);
@@ -186,7 +186,7 @@ test('closes a wait that reaches the server after an allocator closed the shift'
   const { device, company, allocator, shift, job } = await startTrackedJob();
   device.setOffline(true);
   await device.enterGeofence(company.origin);
-  await device.reportPosition(company.origin, 2 * MINUTE_MS);
+  await device.reportPosition(company.origin, 2 * MS_PER_MINUTE);
   const endAt = device.services.clock.now().toISOString();
   await allocator.put(`/shifts/${shift.id}/end`, { mutationId: randomUUID(), endAt });
 

@@ -2,15 +2,11 @@ import { deliverLocations } from '@/test/support/fakes/locationSystem';
 import { queuePod } from '@/test/support/sessionActions';
 import { signInThroughApi } from '@/test/support/testCompany';
 import { getOutboxItems, startRuntime } from '@/test/support/testRuntime';
-import {
-  killProcess,
-  MINUTE_MS,
-  ROAD_POSITION,
-  startTrackedJob,
-} from '@/test/support/trackedDevice';
+import { killProcess, ROAD_POSITION, startTrackedJob } from '@/test/support/trackedDevice';
 import { waitUntil } from '@/test/support/waitUntil';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
-const HOUR_MS = 60 * MINUTE_MS;
+const HOUR_MS = 60 * MS_PER_MINUTE;
 
 /** Returns an array that collects the position batches which the server accepts. */
 function recordSentBatches(device) {
@@ -31,7 +27,7 @@ function listBatchKeys(device) {
 test('sends one position per 30 s when fixes arrive every second', async () => {
   const { device } = await startTrackedJob();
   const batches = recordSentBatches(device);
-  await device.reportPosition(ROAD_POSITION, 3 * MINUTE_MS, 1000);
+  await device.reportPosition(ROAD_POSITION, 3 * MS_PER_MINUTE, 1000);
 
   const [newestMs, ...olderMs] = batches.flat().map(({ at }) => Date.parse(at));
   const agesInSeconds = olderMs.slice(0, 4).map((timeMs) => (newestMs - timeMs) / 1000);
@@ -75,7 +71,7 @@ test('sends the buffered positions after a restart', async () => {
   const started = await startTrackedJob();
   const { device, allocator } = started;
   device.setOffline(true);
-  await device.reportPosition(ROAD_POSITION, MINUTE_MS);
+  await device.reportPosition(ROAD_POSITION, MS_PER_MINUTE);
   await killProcess(started);
 
   device.setOffline(false);
@@ -87,7 +83,7 @@ test('sends the buffered positions after a restart', async () => {
 test("does not send one driver's positions as the next user's", async () => {
   const { device, runtime, company } = await startTrackedJob();
   device.setOffline(true);
-  await device.reportPosition(ROAD_POSITION, MINUTE_MS);
+  await device.reportPosition(ROAD_POSITION, MS_PER_MINUTE);
   await runtime.sessions.begin(await signInThroughApi(company.otherDriver));
 
   device.setOffline(false);

@@ -5,8 +5,9 @@ import { findRegistration, locationSystem } from '../support/fakes/locationSyste
 import { installFakeTimers } from '../support/networkFaults';
 import { queuePod } from '../support/sessionActions';
 import { getRecords, startRuntime } from '../support/testRuntime';
-import { killProcess, MINUTE_MS, ROAD_POSITION, startTrackedJob } from '../support/trackedDevice';
+import { killProcess, ROAD_POSITION, startTrackedJob } from '../support/trackedDevice';
 import { waitUntil } from '../support/waitUntil';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 const TRACKING_END_CASES = [
   [
@@ -24,7 +25,7 @@ const TRACKING_END_CASES = [
 test('a background cold start with frozen timers saves the wait and syncs before it resolves', async () => {
   const started = await startTrackedJob();
   const { device, company, allocator, job } = started;
-  await device.reportPosition(company.origin, MINUTE_MS);
+  await device.reportPosition(company.origin, MS_PER_MINUTE);
   await killProcess(started);
   await editJob(allocator, job, { notes: 'Use gate 4' });
 
@@ -94,8 +95,8 @@ test('the registration survives an offline launch without the record cache', asy
 });
 
 test.each([
-  ['a recent fix', MINUTE_MS, ROAD_POSITION],
-  ['null coordinates when the last fix is old', 3 * MINUTE_MS, { lat: null, lng: null }],
+  ['a recent fix', MS_PER_MINUTE, ROAD_POSITION],
+  ['null coordinates when the last fix is old', 3 * MS_PER_MINUTE, { lat: null, lng: null }],
 ])(
   'a proof saves without reading the current position, with %s',
   async (_description, fixAgeMs, expected) => {

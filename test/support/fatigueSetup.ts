@@ -1,8 +1,6 @@
 import { advanceJob, createJob, startShift } from '@/server/test/support/apiActions';
 import { setUpCompany } from './testCompany';
-
-export const MS_PER_MINUTE = 60_000;
-export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/server/src/domain/time';
 
 /** Creates a company whose driver has worked `workedHours` without a rest, and has one job. */
 export async function setUpWorkedShift(workedHours, lastStepKind) {

@@ -5,6 +5,7 @@ import { deliverLocations, locationSystem, resetLocationSystem } from './fakes/l
 import { setUpJob } from './testCompany';
 import { createTestDevice } from './testDevice';
 import { getRecords, startSignedInRuntime } from './testRuntime';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 jest.mock('expo-location', () => jest.requireActual('./fakes/locationSystem').expoLocationMock);
 jest.mock(
@@ -12,7 +13,6 @@ jest.mock(
   () => jest.requireActual('./fakes/locationSystem').expoTaskManagerMock,
 );
 
-export const MINUTE_MS = 60_000;
 /** Kilometres from both of the test company's locations. */
 export const ROAD_POSITION = { lat: -33.78, lng: 151.13 };
 
@@ -37,9 +37,9 @@ export function createTrackedDevice(systemOverrides = {}, serviceOverrides = {})
     ...device,
     reportPosition,
     /** The last fix completes the 60 s dwell, so the wait starts at the current time. */
-    enterGeofence: (location) => reportPosition(location, 1.5 * MINUTE_MS),
+    enterGeofence: (location) => reportPosition(location, 1.5 * MS_PER_MINUTE),
     /** The first fix is 30 s from now, and the last completes the 120 s dwell. */
-    exitGeofence: () => reportPosition(ROAD_POSITION, 2.5 * MINUTE_MS),
+    exitGeofence: () => reportPosition(ROAD_POSITION, 2.5 * MS_PER_MINUTE),
   };
 }
 

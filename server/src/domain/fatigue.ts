@@ -1,5 +1,5 @@
 import { findBlockEnd } from './fatigueBlocks.ts';
-import { listRestDeadlines, type RestDeadline } from './fatigueDeadlines.ts';
+import { findMissedDeadline, listRestDeadlines, type RestDeadline } from './fatigueDeadlines.ts';
 import {
   getWorkStatus,
   selectEventsUntil,
@@ -12,16 +12,14 @@ import {
   formatInstant,
   MIN_REST_MINUTES,
   MIN_REST_MS,
-  MS_PER_MINUTE,
   type Interval,
 } from './fatigueIntervals.ts';
 import { calculatePeriodTotal, type FatigueLimit, type PeriodTotal } from './fatiguePeriods.ts';
 import { FIRST_WARNING_MINUTES } from './fatigueWarnings.ts';
+import { MINUTES_PER_DAY as DAY, MINUTES_PER_HOUR as HOUR, MS_PER_MINUTE } from './time.ts';
+import { compareStrings } from './comparators.ts';
 
 export type { FatigueLimit };
-
-const HOUR = 60;
-const DAY = 24 * HOUR;
 
 /** Solo standard hours of the Heavy Vehicle National Law. */
 export const DEFAULT_FATIGUE_LIMITS: FatigueLimit[] = [
@@ -124,8 +122,8 @@ function findLimitBreaches(intervals: Interval[], limit: FatigueLimit): FatigueB
     while ((recentIntervals[1]?.endMs ?? Infinity) < interval.startMs - periodMs) {
       recentIntervals.shift();
     }
-    const [deadline] = listRestDeadlines(recentIntervals, [limit], interval.startMs);
-    if (!deadline || deadline.dueMs >= interval.endMs) return [];
+    const deadline = findMissedDeadline(recentIntervals, limit, interval);
+    if (!deadline) return [];
     const { cause, dueMs } = deadline;
     return { limit, cause, startAt: formatInstant(dueMs), endAt: formatInstant(interval.endMs) };
   });
@@ -136,5 +134,5 @@ export function findFatigueBreaches({ events, limits, now }: FatigueInput): Fati
   const intervals = buildWorkIntervals(events, now);
   return limits
     .flatMap((limit) => findLimitBreaches(intervals, limit))
-    .sort((first, second) => first.startAt.localeCompare(second.startAt));
+    .sort((first, second) => compareStrings(first.startAt, second.startAt));
 }

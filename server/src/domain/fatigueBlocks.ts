@@ -1,11 +1,11 @@
 import {
   findWorkTotalInstant,
   getPrecedingRestMs,
-  MS_PER_MINUTE,
   sumDurationsMs,
   type Interval,
 } from './fatigueIntervals.ts';
 import { listPeriods, type FatigueLimit } from './fatiguePeriods.ts';
+import { MS_PER_MINUTE } from './time.ts';
 
 /** A full period blocks until it has ended and a long rest, begun after the limit, is complete. */
 function listPeriodBlockEnds(intervals: Interval[], limit: FatigueLimit): number[] {

@@ -2,10 +2,10 @@ import {
   extendLastInterval,
   getPrecedingRestMs,
   MIN_REST_MINUTES,
-  MS_PER_MINUTE,
   type Interval,
 } from './fatigueIntervals.ts';
 import { listPeriods, type FatigueLimit, type Period } from './fatiguePeriods.ts';
+import { MS_PER_MINUTE } from './time.ts';
 
 export interface RestDeadline {
   limit: FatigueLimit;
@@ -21,14 +21,13 @@ function findTrailingExcessInstant(intervals: Interval[], limit: FatigueLimit): 
   // The window is within its maximum for as long as it holds this much rest.
   let requiredRestMs = (limit.periodMinutes - limit.maxWorkMinutes) * MS_PER_MINUTE;
   if (requiredRestMs <= 0) return Infinity;
-  for (const [index, { startMs }] of [...intervals.entries()].reverse()) {
-    const restMs = getPrecedingRestMs(intervals, index);
-    if (restMs >= requiredRestMs) {
-      return startMs - requiredRestMs + limit.periodMinutes * MS_PER_MINUTE;
-    }
-    requiredRestMs -= restMs;
+  let index = intervals.length - 1;
+  while (index > 0 && getPrecedingRestMs(intervals, index) < requiredRestMs) {
+    requiredRestMs -= getPrecedingRestMs(intervals, index);
+    index -= 1;
   }
-  return Infinity;
+  const startMs = intervals[index]?.startMs ?? Infinity;
+  return startMs - requiredRestMs + limit.periodMinutes * MS_PER_MINUTE;
 }
 
 function findPeriodDeadline(period: Period, limit: FatigueLimit, fromMs: number): RestDeadline {
@@ -63,6 +62,10 @@ function listLimitDeadlines(
   return deadlines;
 }
 
+function compareDeadlines(first: RestDeadline, second: RestDeadline): number {
+  return first.dueMs - second.dueMs || second.restMinutes - first.restMinutes;
+}
+
 /**
  * Returns when each rule requires a rest if the last of `intervals` continues, earliest first. A
  * rule that already requires one at `fromMs` is due then. Of simultaneous rests, the longest leads.
@@ -76,5 +79,16 @@ export function listRestDeadlines(
   return limits
     .flatMap((limit) => listLimitDeadlines(endlessWork, limit, fromMs))
     .filter(({ dueMs }) => dueMs < Infinity)
-    .sort((first, second) => first.dueMs - second.dueMs || second.restMinutes - first.restMinutes);
+    .sort(compareDeadlines);
+}
+
+/** Returns the first deadline of `limit` that `interval`, the last of `intervals`, worked past. */
+export function findMissedDeadline(
+  intervals: Interval[],
+  limit: FatigueLimit,
+  interval: Interval,
+): RestDeadline | undefined {
+  return listLimitDeadlines(extendLastInterval(intervals, Infinity), limit, interval.startMs)
+    .filter(({ dueMs }) => dueMs < interval.endMs)
+    .sort(compareDeadlines)[0];
 }

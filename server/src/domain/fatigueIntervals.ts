@@ -1,6 +1,6 @@
 import { selectEffectiveEvents, selectEventsUntil, type WorkEvent } from './fatigueEvents.ts';
+import { MS_PER_MINUTE } from './time.ts';
 
-export const MS_PER_MINUTE = 60_000;
 /** A shorter pause is work. */
 export const MIN_REST_MINUTES = 15;
 export const MIN_REST_MS = MIN_REST_MINUTES * MS_PER_MINUTE;
@@ -60,6 +60,7 @@ export function sumWorkMinutes(intervals: Interval[], range: Interval): number {
 
 /** The first interval follows a rest of unlimited length. */
 export function getPrecedingRestMs(intervals: Interval[], index: number): number {
+  if (index === 0) return Infinity;
   return (intervals[index]?.startMs ?? Infinity) - (intervals[index - 1]?.endMs ?? -Infinity);
 }
 

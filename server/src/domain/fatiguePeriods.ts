@@ -1,10 +1,10 @@
 import {
   findWorkTotalInstant,
   getPrecedingRestMs,
-  MS_PER_MINUTE,
   sumWorkMinutes,
   type Interval,
 } from './fatigueIntervals.ts';
+import { MS_PER_MINUTE } from './time.ts';
 
 export interface FatigueLimit {
   periodMinutes: number;

@@ -1,4 +1,5 @@
-import { formatInstant, MS_PER_MINUTE } from './fatigueIntervals.ts';
+import { formatInstant } from './fatigueIntervals.ts';
+import { MS_PER_MINUTE } from './time.ts';
 
 export const FIRST_WARNING_MINUTES = 30;
 export const WARNING_LEAD_MINUTES = [FIRST_WARNING_MINUTES, 15, 0];

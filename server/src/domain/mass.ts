@@ -1,6 +1,7 @@
 import type { ChecklistOutcome, ChecklistType } from './checklists.ts';
 import { convertToKg, formatMeasurement, type Measurement } from './quantities.ts';
 import type { AxleGroup } from './vehicles.ts';
+import { compareStrings } from './comparators.ts';
 
 export const MAX_MASS_KG = 1_000_000;
 const AXLE_TOLERANCE_PERCENT = 2;
@@ -106,7 +107,7 @@ export function findCmlBlock(context: DepartureContext): CmlBlock | null {
   if (!vehicle.cmlEnrolled || !hasCmlTemplate) return null;
   const latestResult = checklistResults
     .filter(({ type, jobId }) => type === 'cml' && jobId === job.id)
-    .sort((first, second) => first.completedAt.localeCompare(second.completedAt))
+    .sort((first, second) => compareStrings(first.completedAt, second.completedAt))
     .findLast(({ vehicleId }) => vehicleId === vehicle.id);
   if (latestResult) return latestResult.result === 'failed' ? 'cml_failed' : null;
   return job.requires.mass ? 'cml_unchecked' : null;

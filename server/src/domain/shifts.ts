@@ -3,11 +3,11 @@ import type { ShiftEvent } from './fatigueEvents.ts';
 import {
   buildWorkIntervals,
   clipIntervals,
-  MS_PER_MINUTE,
   sumDurationsMs,
   sumWorkMinutes,
 } from './fatigueIntervals.ts';
 import type { JobStep } from './jobSteps.ts';
+import { MS_PER_MINUTE } from './time.ts';
 
 interface ShiftTimes {
   startAt: string;

@@ -1,10 +1,11 @@
 import type { JobStatus, JobStop } from './jobs.ts';
 import { findStep, type JobStep, type JobStepKind } from './jobSteps.ts';
+import { MS_PER_MINUTE } from './time.ts';
 
 export const WAIT_SOURCES = ['gps', 'manual'] as const;
 
 /** A longer interval between two fixes means that tracking was interrupted. */
-const MAX_FIX_GAP_MS = 5 * 60_000;
+const MAX_FIX_GAP_MS = 5 * MS_PER_MINUTE;
 
 export interface WaitEventInput {
   id: string;
@@ -20,7 +21,7 @@ export interface WaitEvent extends WaitEventInput {
 }
 
 export function calculateWaitMinutes(enteredAt: string, leftAt: string): number {
-  return Math.max(0, Math.round((Date.parse(leftAt) - Date.parse(enteredAt)) / 60_000));
+  return Math.max(0, Math.round((Date.parse(leftAt) - Date.parse(enteredAt)) / MS_PER_MINUTE));
 }
 
 export function buildWaitEvent(input: WaitEventInput): WaitEvent {
