@@ -101,7 +101,7 @@ export function CorrectionScreen({
           control={form.control}
           name="reason"
           label="Reason"
-          hint="The original value stays on the job's record."
+          hint="The delivery PDF shows this reason and the original value."
         />
       </Card>
     </Screen>

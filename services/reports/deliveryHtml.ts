@@ -54,6 +54,7 @@ function renderStop({ job, records, company }: Delivery, stop: JobStop): Html {
   </div>`;
 }
 
+/** The customer reads this page, so it omits `job.notes`, which are written for the driver. */
 export function buildDeliveryHtml(delivery: Delivery): string {
   const { job, company, records, imageSources, now } = delivery;
   const { timeZone } = company;
@@ -82,15 +83,8 @@ export function buildDeliveryHtml(delivery: Delivery): string {
           ${renderFact('Weighbridge docket', getDocketNo(job))}
         </section>
         <section class="columns">${JOB_STOPS.map((stop) => renderStop(delivery, stop))}</section>
-        ${renderQuantities(job)} ${renderWaits(job, timeZone)}
-        ${
-          job.notes &&
-          html`<section>
-            <h2>Notes</h2>
-            <p class="notes">${job.notes}</p>
-          </section>`
-        }
-        ${renderPhotos(steps, imageSources)} ${renderSigners(steps, imageSources, timeZone)}
+        ${renderQuantities(job)} ${renderWaits(job, timeZone)} ${renderPhotos(steps, imageSources)}
+        ${renderSigners(steps, imageSources, timeZone)}
         <footer>
           Issued by ${company.name} on ${formatFullInstant(now, timeZone)}. Time zone:
           ${timeZone.replace(/_/g, ' ')}.

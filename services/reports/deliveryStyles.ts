@@ -80,9 +80,6 @@ export const deliveryStyles = html`<style>
   footer {
     color: ${colors.muted};
   }
-  .notes {
-    white-space: pre-line;
-  }
   table {
     width: 100%;
     border-collapse: collapse;

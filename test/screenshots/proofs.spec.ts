@@ -93,14 +93,13 @@ test('the delivery PDF with one photo and with ten', async ({
 
   const job = await deliverWithPhotos(10, {
     customer: LONG_NAME,
-    notes: 'Use <b>gate 2</b> & call ahead.',
     lines: [
       {
         product: 'Recycled crushed concrete, 20 mm class 2',
         planned: 32,
         pickup: 31.84,
         drop: 30.6,
-        reason: 'Stuck in body',
+        reason: 'Wet & <b>stuck</b> in body',
       },
       { product: 'Geofabric rolls', unit: 'pallet', planned: 2, pickup: 2, drop: 2 },
     ],
