@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Headers';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { isJobInProgress, isJobUnfinished } from '@/server/src/domain/jobs';
 import type { Job } from '@/services/api/generated/api.schemas';
 import { formatJobNumber } from '@/utils/jobFormat';
@@ -21,16 +21,14 @@ import { PlanCard } from './PlanCard';
 import { ProofReceipt } from './ProofReceipt';
 import { SharePdfButton } from './SharePdfButton';
 
+function openJobEditor(job: Job): void {
+  router.push(`/allocator/jobs/${job.id}/edit`);
+}
+
 function renderMainAction(job: Job): ReactNode {
   if (job.status === 'completed') return <SharePdfButton job={job} />;
   if (!isJobUnfinished(job)) return null;
-  return (
-    <Button
-      icon="create-outline"
-      label="Edit job"
-      onPress={() => router.push(`/allocator/jobs/${job.id}/edit`)}
-    />
-  );
+  return <Button icon="create-outline" label="Edit job" onPress={() => openJobEditor(job)} />;
 }
 
 /** The allocator's page for a job in any status. */
@@ -59,12 +57,19 @@ export function JobReviewScreen({ job }: { job: Job }): ReactNode {
       {hasCaptures && <ProofReceipt job={job} />}
       <CorrectionButton job={job} />
       <Row>
-        <Text grow role="heading" variant="overline" color="muted">
-          Plan
-        </Text>
+        <SectionHeading grow>Plan</SectionHeading>
         {!hasCaptures && <JobStatusBadge job={job} />}
       </Row>
       <PlanCard job={job} />
+      {job.status === 'completed' && (
+        <Button
+          variant="outline"
+          size="compact"
+          icon="create-outline"
+          label="Change customer or project"
+          onPress={() => openJobEditor(job)}
+        />
+      )}
       <OwnerDocuments ownerType="job" ownerId={job.id} />
       <JobTimeline job={job} />
     </Screen>

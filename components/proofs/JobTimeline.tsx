@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { useTimeZone } from '@/hooks/session/useAccount';
 import { useSession } from '@/hooks/session/useSession';
@@ -28,9 +29,7 @@ export function JobTimeline({ job }: { job: Job }): ReactNode {
 
   return (
     <>
-      <Text role="heading" variant="overline" color="muted">
-        Timeline
-      </Text>
+      <SectionHeading>Timeline</SectionHeading>
       {!isOnline && !data && (
         <Text color="muted">Edits and checklists load when you are back online.</Text>
       )}

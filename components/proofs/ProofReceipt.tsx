@@ -4,12 +4,10 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { JOB_STATUS_BADGES } from '@/constants/jobLabels';
 import { useJobRoute } from '@/hooks/jobs/useJobRoute';
-import { useTimeZone } from '@/hooks/session/useAccount';
+import { useInstantFormatter } from '@/hooks/reports/useInstantFormatter';
 import { useRecords } from '@/hooks/sync/useRecords';
-import { useToday } from '@/hooks/useClock';
 import type { Job } from '@/services/api/generated/api.schemas';
 import { listDriverLabels } from '@/services/reports/receipt';
-import { formatDayAndTime } from '@/utils/dateFormat';
 import { formatRoute } from '@/utils/jobFormat';
 import { MassSection } from './MassSection';
 import { ProofSections } from './ProofSections';
@@ -20,11 +18,10 @@ import { WaitSection } from './WaitSection';
 /** Everything captured on a job, laid out as a receipt. */
 export function ProofReceipt({ job }: { job: Job }): ReactNode {
   const route = useJobRoute(job);
-  const timeZone = useTimeZone();
-  const today = useToday();
+  const formatInstant = useInstantFormatter();
   const driverLabels = useRecords((records) => listDriverLabels(job.steps, records));
   const status = JOB_STATUS_BADGES[job.status];
-  const deliveredText = job.completedAt && formatDayAndTime(job.completedAt, timeZone, today);
+  const deliveredText = job.completedAt && formatInstant(job.completedAt);
 
   return (
     <Card variant="receipt">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Divider } from '@/components/ui/Divider';
 import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 
 export function ReceiptSection({
   title,
@@ -14,11 +14,7 @@ export function ReceiptSection({
     <>
       <Divider dashed />
       <Column gap="sm">
-        {title !== undefined && (
-          <Text role="heading" variant="overline" color="muted">
-            {title}
-          </Text>
-        )}
+        {title !== undefined && <SectionHeading>{title}</SectionHeading>}
         {children}
       </Column>
     </>

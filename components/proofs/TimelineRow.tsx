@@ -4,12 +4,10 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { borderWidths, spacing } from '@/constants/theme';
-import { useTimeZone } from '@/hooks/session/useAccount';
+import { useInstantFormatter } from '@/hooks/reports/useInstantFormatter';
 import { useRecord } from '@/hooks/sync/useRecords';
-import { useToday } from '@/hooks/useClock';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { TimelineEntry } from '@/services/reports/timelineEntry';
-import { formatDayAndTime } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/textFormat';
 
 export function TimelineRow({
@@ -21,7 +19,7 @@ export function TimelineRow({
 }): ReactNode {
   const styles = useStyles();
   const author = useRecord('users', entry.authorId);
-  const time = formatDayAndTime(entry.at, useTimeZone(), useToday());
+  const formatInstant = useInstantFormatter();
   return (
     <Row accessible align="stretch">
       <Column gap="none" align="center">
@@ -31,7 +29,7 @@ export function TimelineRow({
       <Column grow gap="xxs" style={!isLast && styles.text}>
         <Text variant="label">{entry.title}</Text>
         <Text variant="caption" color="muted">
-          {joinDetails(time, author?.name)}
+          {joinDetails(formatInstant(entry.at), author?.name)}
         </Text>
         {entry.details.filter(Boolean).map((detail, index) => (
           <Text key={index}>{detail}</Text>

@@ -3,9 +3,9 @@ import { Fragment, type ReactNode } from 'react';
 import { StackHeader } from '@/components/ui/Headers';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { REPORT_LABELS } from '@/constants/reportLabels';
 import type { ReportName } from '@/server/src/domain/reports';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 
 const SECTIONS: Record<string, ReportName[]> = {
   Billing: ['loads', 'waits'],
@@ -17,9 +17,7 @@ export default function ReportsRoute(): ReactNode {
     <Screen header={<StackHeader title="Reports" />}>
       {Object.entries(SECTIONS).map(([title, reportNames]) => (
         <Fragment key={title}>
-          <Text role="heading" variant="overline" color="muted">
-            {title}
-          </Text>
+          <SectionHeading>{title}</SectionHeading>
           {reportNames.map((name) => (
             <LinkCard
               key={name}
