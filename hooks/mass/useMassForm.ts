@@ -36,7 +36,15 @@ export function useMassForm(job: Job, shift: Shift, vehicle: Vehicle): MassFormC
   const { outbox, drafts, services } = useSession();
   const limits = getMassLimits(vehicle);
   const draftKey = `mass.${job.id}.${vehicle.id}`;
-  const [defaultValues] = useState(() => buildMassForm(job, vehicle, drafts.read(draftKey)));
+  const grossOnlyKey = `grossOnly.${job.originId}.${vehicle.id}`;
+  const [defaultValues] = useState(() =>
+    buildMassForm({
+      job,
+      vehicle,
+      draft: drafts.read(draftKey),
+      wasGrossOnly: drafts.read<boolean>(grossOnlyKey) ?? false,
+    }),
+  );
   const form = useForm({ defaultValues, resolver: zodResolver(massFormSchema) });
   useDraftAutosave(draftKey, form);
 
@@ -66,6 +74,7 @@ export function useMassForm(job: Job, shift: Shift, vehicle: Vehicle): MassFormC
         recordedAt: services.clock.now().toISOString(),
       });
     }
+    if (job.originId) void drafts.save(grossOnlyKey, isGrossOnly);
     void drafts.remove(draftKey);
   }
 

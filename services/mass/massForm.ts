@@ -48,14 +48,22 @@ function formatMassText(massKg: number | null | undefined): string {
   return massKg ? formatNumber(massKg) : '';
 }
 
+interface MassFormSources {
+  job: Job;
+  vehicle: Vehicle;
+  draft: MassForm | undefined;
+  /** True when the driver's last weighing at this pickup had no axle masses. */
+  wasGrossOnly: boolean;
+}
+
 /** Starts from the draft, or else the vehicle's latest record, or else the suggested gross. */
-export function buildMassForm(job: Job, vehicle: Vehicle, draft: MassForm | undefined): MassForm {
+export function buildMassForm({ job, vehicle, draft, wasGrossOnly }: MassFormSources): MassForm {
   const record = findLatestMassRecord(job.massRecords, vehicle.id);
   return {
     grossKg: draft?.grossKg ?? formatMassText(record?.grossKg ?? getSuggestedGrossKg(job, vehicle)),
     axleKg: vehicle.axleGroups.map(
       (_, index) => draft?.axleKg[index] ?? formatMassText(record?.axleKg[index]),
     ),
-    isGrossOnly: draft?.isGrossOnly ?? record?.axleKg.length === 0,
+    isGrossOnly: draft?.isGrossOnly ?? (record ? record.axleKg.length === 0 : wasGrossOnly),
   };
 }

@@ -79,6 +79,28 @@ test('axle masses are required unless the weighbridge gives gross only', async (
   expect((await getJob(allocator, job)).massRecords).toMatchObject([{ axleKg: [] }]);
 });
 
+test('remembers that the weighbridge at a pickup gives gross only', async () => {
+  const app = await openMassScreen((await setUpLoadedJob()).company);
+  await app.tap('Weighbridge gives gross only');
+  for (const name of [
+    'Save and depart',
+    'Arrive',
+    'Unload',
+    'Complete',
+    'Same again',
+    'Arrive',
+    'Load',
+  ])
+    await app.tap(name);
+  await app.fill('Road base quantity', '26');
+  await app.tap('Confirm load');
+  await app.tap('Depart');
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'Weighbridge gives gross only' }),
+  ).toBeChecked();
+});
+
 test('asks to check axle masses that differ from gross by more than 2%', async () => {
   const app = await openMassScreen((await setUpLoadedJob()).company);
   await fillAxles(app, '6000', '16000', '18000');
