@@ -2,9 +2,9 @@ import type { Tone } from '@/constants/theme';
 import type { FatigueEvaluation } from '@/server/src/domain/fatigue';
 import type { WorkStatus } from '@/server/src/domain/fatigueEvents';
 import { findWarningLeadMinutes } from '@/server/src/domain/fatigueWarnings';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/server/src/domain/time';
 import { formatDay, formatDuration, formatTime, getLocalDate } from './dateFormat';
 import { formatCount } from './textFormat';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/server/src/domain/time';
 
 export type FatigueTone = Extract<Tone, 'success' | 'warning' | 'danger' | 'info'>;
 

@@ -1,6 +1,6 @@
 import { clipIntervals, sumWorkMinutes, type Interval } from '@/server/src/domain/fatigueIntervals';
-import { parseInZone } from './dateFormat';
 import { MS_PER_MINUTE } from '@/server/src/domain/time';
+import { parseInZone } from './dateFormat';
 
 /** One calendar day in the company's time zone. */
 export interface WorkDay extends Interval {

@@ -15,14 +15,14 @@ import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { useTimeZone } from '@/hooks/session/useAccount';
 import { useSession } from '@/hooks/session/useSession';
+import { useRecords } from '@/hooks/sync/useRecords';
 import { useSyncStatus, useUnsyncedItems } from '@/hooks/sync/useSyncStatus';
+import { useToday } from '@/hooks/useClock';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { listCaptureDrafts } from '@/services/jobs/captureDrafts';
+import { findCaptureStep } from '@/services/jobs/captureSteps';
 import { selectSendableItems } from '@/services/sync/outboxItem';
 import { formatTimeAndDay } from '@/utils/fatigueFormat';
-import { useRecords } from '@/hooks/sync/useRecords';
-import { useToday } from '@/hooks/useClock';
-import { findCaptureStep } from '@/services/jobs/captureSteps';
 
 export default function SyncRoute(): ReactNode {
   const { outbox, drafts, syncNow, userId } = useSession();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
-import { buildNextFieldProps } from '@/utils/formFocus';
 import { PhotoField } from '@/components/media/PhotoField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { IconName } from '@/constants/icons';
 import { PROOF_LABELS } from '@/constants/jobLabels';
 import { findInvalidProofFields, type ProofKind } from '@/server/src/domain/proofs';
 import type { CaptureForm } from '@/services/jobs/captureForm';
+import { buildNextFieldProps } from '@/utils/formFocus';
 import { RequirementCard } from './RequirementCard';
 import { SignerFields } from './SignerFields';
 

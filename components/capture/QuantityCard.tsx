@@ -6,7 +6,6 @@ import {
   type FieldPath,
   type UseFormReturn,
 } from 'react-hook-form';
-import { buildNextFieldProps } from '@/utils/formFocus';
 import { Badge } from '@/components/ui/Badge';
 import { NumberField } from '@/components/ui/NumberField';
 import { SelectSheet } from '@/components/ui/SelectSheet';
@@ -16,6 +15,7 @@ import type { JobStop } from '@/server/src/domain/jobs';
 import { formatMeasurement, UNIT_SYMBOLS } from '@/server/src/domain/quantities';
 import { calculateLineVariance, type CaptureForm } from '@/services/jobs/captureForm';
 import { findLineError } from '@/services/jobs/captureValidation';
+import { buildNextFieldProps } from '@/utils/formFocus';
 import { RequirementCard } from './RequirementCard';
 import { VarianceReasonField } from './VarianceReasonField';
 

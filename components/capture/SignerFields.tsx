@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Controller, useController, useWatch, type UseFormReturn } from 'react-hook-form';
-import { buildNextFieldProps } from '@/utils/formFocus';
 import { SignatureField } from '@/components/media/SignatureField';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -11,6 +10,7 @@ import {
   type CaptureForm,
   type LineValues,
 } from '@/services/jobs/captureForm';
+import { buildNextFieldProps } from '@/utils/formFocus';
 import { joinWithAnd } from '@/utils/textFormat';
 
 interface SignerFieldsProps {

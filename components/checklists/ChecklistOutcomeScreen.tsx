@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { getChecklistOutcome, type ChecklistSubmission } from '@/server/src/domain/checklists';
 import { AnswerList } from './AnswerList';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 
 interface ChecklistOutcomeScreenProps {
   submission: ChecklistSubmission;

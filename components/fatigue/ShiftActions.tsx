@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StartShiftButton } from '@/components/shifts/StartShiftButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useActiveShift } from '@/hooks/shifts/useActiveShift';
 import type { WorkStatus } from '@/server/src/domain/fatigueEvents';
 import { RestButton } from './RestButton';
-import { StartShiftButton } from '@/components/shifts/StartShiftButton';
 
 interface ShiftActionsProps {
   status: WorkStatus;

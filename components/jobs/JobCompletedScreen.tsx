@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { FatigueBanner } from '@/components/fatigue/FatigueBanner';
+import { SameAgainButton } from '@/components/jobEditor/SameAgainButton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,8 +16,6 @@ import { formatJobNumber, formatLoad, formatLocationName } from '@/utils/jobForm
 import { returnToRun } from '@/utils/navigation';
 import { formatNumber } from '@/utils/textFormat';
 import type { DriverJobProps } from './DriverJobGate';
-import { SameAgainButton } from '@/components/jobEditor/SameAgainButton';
-import { FatigueBanner } from '@/components/fatigue/FatigueBanner';
 
 export function JobCompletedScreen({ job, shift }: DriverJobProps): ReactNode {
   const { destination } = useJobRoute(job);

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ShiftChecklistModal } from '@/components/checklists/ShiftChecklistModal';
+import { CorrectionButton } from '@/components/corrections/CorrectionButton';
 import type { DriverJobProps } from '@/components/jobs/DriverJobGate';
 import { JobRemovedBanner } from '@/components/jobs/JobRemovedBanner';
 import { FirstSyncState } from '@/components/sync/FirstSyncState';
@@ -34,7 +35,6 @@ import { showToast } from '@/utils/toast';
 import { AxleGroupsCard } from './AxleGroupsCard';
 import { GrossCard } from './GrossCard';
 import { MassResultBanner } from './MassResultBanner';
-import { CorrectionButton } from '@/components/corrections/CorrectionButton';
 
 function MassFormScreen({ job, shift, vehicle }: DriverJobProps & { vehicle: Vehicle }): ReactNode {
   const session = useSession();

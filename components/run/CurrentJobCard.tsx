@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RouteStops } from '@/components/jobs/RouteStops';
+import { StatusTransition } from '@/components/jobs/StatusTransition';
 import { StepButton } from '@/components/jobs/StepButton';
-import { Badge } from '@/components/ui/Badge';
 import { StartShiftButton } from '@/components/shifts/StartShiftButton';
+import { NavigateButton } from '@/components/tracking/NavigateButtons';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
@@ -15,8 +17,6 @@ import { useActiveShift } from '@/hooks/shifts/useActiveShift';
 import type { Job } from '@/services/api/generated/api.schemas';
 import { formatJobNumber, formatLoad } from '@/utils/jobFormat';
 import { ChangedBadge } from './ChangedBadge';
-import { NavigateButton } from '@/components/tracking/NavigateButtons';
-import { StatusTransition } from '@/components/jobs/StatusTransition';
 
 export function CurrentJobCard({
   job,

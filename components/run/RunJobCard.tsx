@@ -7,12 +7,12 @@ import { Tile } from '@/components/ui/Tile';
 import { JOB_STATUS_BADGES } from '@/constants/jobLabels';
 import { useJobRoute } from '@/hooks/jobs/useJobRoute';
 import { useTimeZone } from '@/hooks/session/useAccount';
+import { getDocketNo } from '@/server/src/domain/captures';
 import type { Job } from '@/services/api/generated/api.schemas';
 import { formatTime } from '@/utils/dateFormat';
 import { formatLoad, formatRoute, formatWindow } from '@/utils/jobFormat';
 import { joinDetails } from '@/utils/textFormat';
 import { ChangedBadge } from './ChangedBadge';
-import { getDocketNo } from '@/server/src/domain/captures';
 
 export function RunJobCard({
   job,

@@ -4,11 +4,11 @@ import {
   type ChecklistAnswer,
   type ChecklistSubmission,
 } from '@/server/src/domain/checklists';
+import { MS_PER_HOUR } from '@/server/src/domain/time';
 import type { ChecklistTemplate } from '@/services/api/generated/api.schemas';
 import { generateId } from '@/utils/ids';
 import { useSession } from '../session/useSession';
 import { useSaveAction } from '../useSaveAction';
-import { MS_PER_HOUR } from '@/server/src/domain/time';
 
 /** Older answers no longer describe the truck, and would backdate the start of work. */
 const DRAFT_MAX_AGE_MS = 2 * MS_PER_HOUR;

@@ -1,6 +1,6 @@
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { summariseRest } from '@/utils/fatigueFormat';
 import { useFatigue } from './useFatigue';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 /** Examples: "rest in 1 h 34 min", "rest overdue", "resting". Evaluated once a minute. */
 export function useRestSummary(driverId: string): string | null {

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import {
   deliverLocations,
   executeTask,
@@ -7,7 +8,6 @@ import {
 } from '@/test/support/fakes/locationSystem';
 import { installFakeTimers } from '@/test/support/networkFaults';
 import { createTrackedDevice, ROAD_POSITION } from '@/test/support/trackedDevice';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 async function startUpdates() {
   const device = createTrackedDevice();

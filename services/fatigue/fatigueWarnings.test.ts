@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { setUpWorkedShift } from '@/test/support/fatigueSetup';
 import { startSignedInRuntime } from '@/test/support/testRuntime';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 function listScheduledWarnings({ services }) {
   return services.notifications.store

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as ExpoNotifications from 'expo-notifications';
 import * as ExpoSpeech from 'expo-speech';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { createJob, getJob } from '@/server/test/support/apiActions';
 import { createExpoNotifications } from '@/services/device/notifications';
 import { expoSpeech } from '@/services/device/speech';
@@ -15,7 +16,6 @@ import {
   startTrackedJob,
 } from '@/test/support/trackedDevice';
 import { waitUntil } from '@/test/support/waitUntil';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 // Like a locked or silenced iPhone, this speaks nothing and never calls back.
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));

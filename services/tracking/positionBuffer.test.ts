@@ -1,10 +1,10 @@
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { deliverLocations } from '@/test/support/fakes/locationSystem';
 import { queuePod } from '@/test/support/sessionActions';
 import { signInThroughApi } from '@/test/support/testCompany';
 import { getOutboxItems, startRuntime } from '@/test/support/testRuntime';
 import { killProcess, ROAD_POSITION, startTrackedJob } from '@/test/support/trackedDevice';
 import { waitUntil } from '@/test/support/waitUntil';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 const HOUR_MS = 60 * MS_PER_MINUTE;
 

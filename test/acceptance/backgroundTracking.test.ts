@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { editJob, getJob } from '@/server/test/support/apiActions';
 import { createRuntime } from '@/services/runtime';
 import { findRegistration, locationSystem } from '../support/fakes/locationSystem';
@@ -7,7 +8,6 @@ import { queuePod } from '../support/sessionActions';
 import { getRecords, startRuntime } from '../support/testRuntime';
 import { killProcess, ROAD_POSITION, startTrackedJob } from '../support/trackedDevice';
 import { waitUntil } from '../support/waitUntil';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 const TRACKING_END_CASES = [
   [

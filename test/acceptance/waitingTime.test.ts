@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { getJob } from '@/server/test/support/apiActions';
 import { findRegistration, locationSystem } from '../support/fakes/locationSystem';
 import { launchApp } from '../support/testApp';
 import { setUpCompany, setUpJob } from '../support/testCompany';
 import { waitUntilSynced } from '../support/testRuntime';
 import { createTrackedDevice, getWaitEvents } from '../support/trackedDevice';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 async function launchOnShift(systemOverrides) {
   const setup = await setUpJob({ lastStepKind: 'start' });

@@ -4,7 +4,7 @@ import { buildProof, editJob, getWorkingSet, PNG_BASE64 } from '@/server/test/su
 import { openCaptureForm, waitForStep } from '../support/captureActions';
 import { launchApp } from '../support/testApp';
 import { setUpJob } from '../support/testCompany';
-import { getOutboxItems, getRecords, waitUntilSynced } from '../support/testRuntime';
+import { getOutboxItems, getRecords } from '../support/testRuntime';
 import { waitUntil } from '../support/waitUntil';
 
 describe('quantities', () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/server/src/domain/time';
 import { getJob, getWorkingSet } from '@/server/test/support/apiActions';
 import { parseInZone } from '@/utils/dateFormat';
 import { setUpWorkedShift } from '../support/fatigueSetup';
@@ -7,7 +8,6 @@ import { launchApp } from '../support/testApp';
 import { saveRecord, setUpCompany } from '../support/testCompany';
 import { getRecords, waitUntilSynced } from '../support/testRuntime';
 import { waitUntil } from '../support/waitUntil';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/server/src/domain/time';
 
 const FATIGUE_TAB = { url: '/driver/fatigue' };
 

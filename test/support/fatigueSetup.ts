@@ -1,6 +1,6 @@
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/server/src/domain/time';
 import { advanceJob, createJob, startShift } from '@/server/test/support/apiActions';
 import { setUpCompany } from './testCompany';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/server/src/domain/time';
 
 /** Creates a company whose driver has worked `workedHours` without a rest, and has one job. */
 export async function setUpWorkedShift(workedHours, lastStepKind) {

@@ -1,11 +1,11 @@
 /** A test device with the real location adapter, over the mocked native modules. */
 
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { expoLocation } from '@/services/device/location';
 import { deliverLocations, locationSystem, resetLocationSystem } from './fakes/locationSystem';
 import { setUpJob } from './testCompany';
 import { createTestDevice } from './testDevice';
 import { getRecords, startSignedInRuntime } from './testRuntime';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 jest.mock('expo-location', () => jest.requireActual('./fakes/locationSystem').expoLocationMock);
 jest.mock(

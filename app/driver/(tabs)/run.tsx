@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { FatigueBanner } from '@/components/fatigue/FatigueBanner';
+import { RestBadge } from '@/components/fatigue/RestBadge';
 import { RunJobs } from '@/components/run/RunJobs';
 import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { LocationNotice } from '@/components/tracking/LocationNotice';
 import { TabHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
+import { CurrentWaitBanner } from '@/components/waits/WaitBanner';
 import { useDriverRun } from '@/hooks/jobs/useDriverRun';
 import { useSession } from '@/hooks/session/useSession';
 import { useActiveShift } from '@/hooks/shifts/useActiveShift';
 import { useRecord } from '@/hooks/sync/useRecords';
 import { sumDeliveredTonnes } from '@/server/src/domain/captures';
 import { formatCount, formatNumber, joinDetails } from '@/utils/textFormat';
-import { LocationNotice } from '@/components/tracking/LocationNotice';
-import { CurrentWaitBanner } from '@/components/waits/WaitBanner';
-import { FatigueBanner } from '@/components/fatigue/FatigueBanner';
-import { RestBadge } from '@/components/fatigue/RestBadge';
 
 export default function RunRoute(): ReactNode {
   const run = useDriverRun(useSession().userId);

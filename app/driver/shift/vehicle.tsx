@@ -10,10 +10,10 @@ import { List, ListToolbar } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useRecordList } from '@/hooks/sync/useRecords';
+import { compareNames, compareStrings } from '@/server/src/domain/comparators';
+import { isVehicleOutOfService } from '@/server/src/domain/vehicles';
 import { returnToRun } from '@/utils/navigation';
 import { matchesSearch } from '@/utils/search';
-import { isVehicleOutOfService } from '@/server/src/domain/vehicles';
-import { compareNames, compareStrings } from '@/server/src/domain/comparators';
 
 export default function VehicleSelectRoute(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId?: string }>();

@@ -1,3 +1,4 @@
+import { compareStrings } from './comparators.ts';
 import { findBlockEnd } from './fatigueBlocks.ts';
 import { findMissedDeadline, listRestDeadlines, type RestDeadline } from './fatigueDeadlines.ts';
 import {
@@ -17,7 +18,6 @@ import {
 import { calculatePeriodTotal, type FatigueLimit, type PeriodTotal } from './fatiguePeriods.ts';
 import { FIRST_WARNING_MINUTES } from './fatigueWarnings.ts';
 import { MINUTES_PER_DAY as DAY, MINUTES_PER_HOUR as HOUR, MS_PER_MINUTE } from './time.ts';
-import { compareStrings } from './comparators.ts';
 
 export type { FatigueLimit };
 

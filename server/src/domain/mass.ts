@@ -1,7 +1,7 @@
 import type { ChecklistOutcome, ChecklistType } from './checklists.ts';
+import { compareStrings } from './comparators.ts';
 import { convertToKg, formatMeasurement, type Measurement } from './quantities.ts';
 import type { AxleGroup } from './vehicles.ts';
-import { compareStrings } from './comparators.ts';
 
 export const MAX_MASS_KG = 1_000_000;
 const AXLE_TOLERANCE_PERCENT = 2;
