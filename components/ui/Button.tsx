@@ -81,6 +81,7 @@ const useStyles = createStylesHook((colors) =>
       gap: spacing.sm,
       minWidth: sizes.touchTarget,
       paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
       borderRadius: radius.control,
     },
     label: { flexShrink: 1 },

@@ -26,7 +26,8 @@ export function FigureTile({ icon, label, value, tone = 'primary' }: FigureTileP
         </View>
         <Text variant="title">{value}</Text>
       </Row>
-      <Text variant="badge" color="muted">
+      {/* At a third of a 360-point screen, a larger label would break inside a word. */}
+      <Text variant="badge" color="muted" maxFontSizeMultiplier={1}>
         {label}
       </Text>
       <View style={[styles.underline, { backgroundColor: colors[tone] }]} />

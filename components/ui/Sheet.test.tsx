@@ -39,6 +39,14 @@ test('keeps a toast that is raised as the sheet closes', () => {
   expect(screen.getByText('Jobs moved')).toBeOnTheScreen();
 });
 
+test('does not show a dismissed toast again when the sheet closes', () => {
+  render(<TestScreen />);
+  act(() => showToast('danger', 'Not saved'));
+  fireEvent.press(screen.getByText('Not saved'));
+  screen.rerender(<TestScreen isSheetOpen={false} />);
+  expect(screen.queryByText('Not saved')).toBeNull();
+});
+
 test('renders a ConfirmDialog in the window of the sheet', async () => {
   render(
     <TestScreen>

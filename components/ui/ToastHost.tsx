@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
@@ -9,11 +9,12 @@ import { registerToastHost, toastStore, type ToastTone } from '@/utils/toast';
 import { Banner } from './Banner';
 
 function createToastRenderer(tone: ToastTone, icon: IconName): ToastConfig[string] {
-  return function renderToast({ text1, text2 }) {
+  return function renderToast({ text1, text2, hide }) {
     return (
-      <View style={styles.toast}>
+      // The toast covers the header's buttons, so a tap dismisses it.
+      <Pressable accessible={false} tabIndex={-1} onPress={() => hide()} style={styles.toast}>
         <Banner tone={tone} icon={icon} title={text1 ?? ''} message={text2} />
-      </View>
+      </Pressable>
     );
   };
 }
