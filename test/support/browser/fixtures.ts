@@ -39,6 +39,6 @@ export const test = baseTest.extend({
       return phone;
     });
     for (const phone of phones) await phone.page.context().close();
-    expect(phones.flatMap((phone) => phone.consoleErrors)).toEqual([]);
+    expect(phones.flatMap((phone) => phone.unexpectedLogs)).toEqual([]);
   },
 });

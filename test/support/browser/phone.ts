@@ -6,9 +6,24 @@ const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'];
 const TAP_INTERVAL_MS = 450;
 /** Chromium's own reports of failed requests, which the offline and error cases cause. */
 const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+/** Paper and the toast library ask for the native animation driver, which a browser lacks. */
+const LIBRARY_WARNING_PATTERN = /^Animated: `useNativeDriver` is not supported/;
+const COLOR_TRANSITION_MS = 300;
 
-async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+function isUnexpectedMessage(message) {
+  if (message.type() === 'error') return !NETWORK_ERROR_PATTERN.test(message.text());
+  return message.type() === 'warning' && !LIBRARY_WARNING_PATTERN.test(message.text());
+}
+
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  // Media query listeners run at the start of the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.waitForTimeout(COLOR_TRANSITION_MS);
+}
+
+async function findSeriousViolations(axe) {
+  const { violations } = await axe.setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
@@ -22,17 +37,16 @@ export async function createPhone(browser, apiUrl, testInfo) {
   // Detaches Metro's sockets, so that neither a saved file nor going offline reloads the page.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
   const page = await context.newPage();
-  const consoleErrors = [];
-  page.on('pageerror', (error) => consoleErrors.push(error.stack));
+  const unexpectedLogs = [];
+  page.on('pageerror', (error) => unexpectedLogs.push(error.stack));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text()))
-      consoleErrors.push(message.text());
+    if (isUnexpectedMessage(message)) unexpectedLogs.push(message.text());
   });
   await page.goto('/', { timeout: testInfo.timeout });
 
   const phone = {
     page,
-    consoleErrors,
+    unexpectedLogs,
     getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
     setOffline: (isOffline) => context.setOffline(isOffline),
 
@@ -68,13 +82,28 @@ export async function createPhone(browser, apiUrl, testInfo) {
       await page.mouse.up();
     },
 
-    /** Saves screenshots/<variant>/<name>.png, and checks the screen's accessibility. */
+    /**
+     * Saves screenshots/light/<name>.png and screenshots/dark/<name>.png, and checks the screen's
+     * accessibility. The small project saves screenshots/small/<name>.png only.
+     */
     async captureScreen(name) {
+      const saveScreenshot = (variant) =>
+        page.screenshot({ path: `screenshots/${variant}/${name}.png` });
       await page.mouse.move(0, 0);
       await page.waitForTimeout(TAP_INTERVAL_MS);
-      const variant = testInfo.project.name.replace('screenshots-', '');
-      await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
-      expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
+      if (testInfo.project.name === 'screenshots-small') {
+        await saveScreenshot('small');
+        return;
+      }
+      await saveScreenshot('light');
+      await setColorScheme(page, 'dark');
+      await saveScreenshot('dark');
+      const darkViolations = await findSeriousViolations(
+        new AxeBuilder({ page }).withRules('color-contrast'),
+      );
+      await setColorScheme(page, 'light');
+      const lightViolations = await findSeriousViolations(new AxeBuilder({ page }));
+      expect.soft([...lightViolations, ...darkViolations], `Accessibility of ${name}`).toEqual([]);
     },
   };
   return phone;
