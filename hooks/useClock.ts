@@ -1,8 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { getLocalDate } from '@/utils/dateFormat';
 import { useTimeZone } from './session/useAccount';
 import { useServices } from './useRuntime';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 const TICK_INTERVAL_MS = 1000;
 /** Every time zone's midnight falls on a quarter hour. */

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { borderWidths, sizes, spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 import { goBack } from '@/utils/navigation';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { Icon } from './Icon';
 
 interface HeaderProps {
   title: string;

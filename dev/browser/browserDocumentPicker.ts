@@ -1,5 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import type { DocumentPicker } from '@/services/device/documentPicker';
+import { getDocumentAsync } from 'expo-document-picker';
 
 export const browserDocumentPicker: DocumentPicker = {
   async pickFile(mimes) {

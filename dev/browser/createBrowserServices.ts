@@ -4,21 +4,21 @@ import { systemClock } from '@/services/device/clock';
 import { expoHaptics } from '@/services/device/haptics';
 import { deviceLifecycle } from '@/services/device/lifecycle';
 import { deviceNetwork } from '@/services/device/network';
-import { browserDocumentPicker } from './browserDocumentPicker';
 import { expoSpeech } from '@/services/device/speech';
-import { createFakeNotifications } from '../fakeNotifications';
+import { createSyncPushGateway } from '@/services/push/syncPushGateway';
 import { showToast } from '@/utils/toast';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createFakeLocation } from '../fakeLocation';
+import { createFakeNotifications } from '../fakeNotifications';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserDocumentPicker } from './browserDocumentPicker';
+import { browserFileExporter } from './browserFileExporter';
+import { browserMaps } from './browserMaps';
+import { browserPdfViewer } from './browserPdfViewer';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
+import { clipboardTextSharing } from './clipboardTextSharing';
 import { createFakeCamera } from './fakeCamera';
 import { createIndexedDbFileStore } from './indexedDbFileStore';
-import { browserFileExporter } from './browserFileExporter';
-import { clipboardTextSharing } from './clipboardTextSharing';
-import { browserPdfViewer } from './browserPdfViewer';
-import { browserMaps } from './browserMaps';
-import { createSyncPushGateway } from '@/services/push/syncPushGateway';
-import { createFakeLocation } from '../fakeLocation';
 
 /** The real adapters where a browser has the capability, and stand-ins where it does not. */
 export function createBrowserServices(apiUrl: string): AppServices {

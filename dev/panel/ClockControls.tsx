@@ -2,11 +2,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { Row } from '@/components/ui/Layout';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { formatDuration } from '@/utils/dateFormat';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { advanceClock, type DevStore } from '../controls/devState';
-import { MS_PER_MINUTE } from '@/server/src/domain/time';
 
 const STEP_MINUTES = [1, 15, 30, 60, 300];
 

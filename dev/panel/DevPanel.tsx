@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Sheet } from '@/components/ui/Sheet';
+import { useState, type ReactNode } from 'react';
 
 export function DevPanel({
   children,

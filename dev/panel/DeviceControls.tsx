@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { Card } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import type { DevStore } from '../controls/devState';
 
 export function DeviceControls({ store }: { store: DevStore }): ReactNode {

@@ -7,6 +7,7 @@ import { useDriverRun } from '@/hooks/jobs/useDriverRun';
 import { useCurrentUser } from '@/hooks/session/useAccount';
 import { useSession } from '@/hooks/session/useSession';
 import { useRecordList, useRecords } from '@/hooks/sync/useRecords';
+import { compareStrings } from '@/server/src/domain/comparators';
 import { getGeofence } from '@/server/src/domain/geofence';
 import { JOB_STOPS, type JobStop } from '@/server/src/domain/jobs';
 import { getStopLocationId } from '@/server/src/domain/jobSteps';
@@ -34,7 +35,7 @@ interface LocationControlsProps {
 function LatestWaitRow(): ReactNode {
   const wait = useRecordList('jobs')
     .flatMap((job) => job.waitEvents)
-    .sort((first, second) => first.enteredAt.localeCompare(second.enteredAt))
+    .sort((first, second) => compareStrings(first.enteredAt, second.enteredAt))
     .at(-1);
   if (!wait) return null;
   const detail = wait.minutes === null ? 'Running' : `Saved: ${formatDuration(wait.minutes)}`;

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { Card } from '@/components/ui/Card';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { Text } from '@/components/ui/Text';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import type { DevStore } from '../controls/devState';
 
 export function SpeechLog({ store }: { store: DevStore }): ReactNode {

@@ -1,27 +1,27 @@
 import type { ComponentType } from 'react';
 import type { Credentials } from '@/services/api/generated/api.schemas';
+import type { PushGateway } from '@/services/push/pushGateway';
+import type { Session } from '@/services/session/session';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { DocumentPicker } from './documentPicker';
-import type { Speech } from './speech';
-import type { Notifications } from './notifications';
+import type { FileExporter } from './fileExporter';
 import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './keyValueStore';
 import type { Lifecycle } from './lifecycle';
+import type { Links } from './links';
+import type { LocationProvider } from './location';
+import type { Maps } from './MapView';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
+import type { PdfViewer } from './pdfViewer';
 import type { SecureStore } from './secureStore';
 import type { SignaturePadProps } from './SignaturePad';
-import type { FileExporter } from './fileExporter';
-import type { TextSharing } from './textSharing';
-import type { PdfViewer } from './pdfViewer';
-import type { Maps } from './MapView';
-import type { PushGateway } from '@/services/push/pushGateway';
-import type { Session } from '@/services/session/session';
-import type { LocationProvider } from './location';
-import type { Links } from './links';
+import type { Speech } from './speech';
 import type { SystemAppearance } from './systemAppearance';
+import type { TextSharing } from './textSharing';
 
 export interface SignInExtensionProps {
   onSignIn: (credentials: Credentials) => void;

@@ -1,26 +1,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
+import { createSyncPushGateway } from '@/services/push/syncPushGateway';
 import type { AppServices } from './appServices';
 import { expoCamera } from './camera';
 import { systemClock } from './clock';
 import { DateTimePicker } from './DateTimePicker';
 import { expoDocumentPicker } from './documentPicker';
-import { expoSpeech } from './speech';
-import { createExpoNotifications } from './notifications';
+import { expoFileExporter } from './fileExporter';
 import { createExpoFileStore } from './fileStore';
 import { expoHaptics } from './haptics';
 import { deviceLifecycle } from './lifecycle';
+import { expoLinks } from './links';
+import { expoLocation } from './location';
+import { googleMaps } from './MapView';
 import { deviceNetwork } from './network';
+import { createExpoNotifications } from './notifications';
+import { devicePdfViewer } from './pdfViewer';
 import { expoSecureStore } from './secureStore';
 import { SignaturePad } from './SignaturePad';
-import { expoFileExporter } from './fileExporter';
-import { deviceTextSharing } from './textSharing';
-import { devicePdfViewer } from './pdfViewer';
-import { googleMaps } from './MapView';
-import { createSyncPushGateway } from '@/services/push/syncPushGateway';
-import { expoLocation } from './location';
-import { expoLinks } from './links';
+import { expoSpeech } from './speech';
 import { deviceAppearance } from './systemAppearance';
+import { deviceTextSharing } from './textSharing';
 
 export function createDeviceServices(apiUrl: string): AppServices {
   return {

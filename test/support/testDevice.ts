@@ -1,18 +1,18 @@
 import { advanceClock, createDevStore } from '@/dev/controls/devState';
 import { createSwitchableNetwork } from '@/dev/controls/switchableNetwork';
+import { createFakeLocation } from '@/dev/fakeLocation';
 import { createFakeNotifications } from '@/dev/fakeNotifications';
+import { createSyncPushGateway } from '@/services/push/syncPushGateway';
 import { createFakeCamera } from './fakes/camera';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeSignaturePad } from './fakes/FakeSignaturePad';
+import { createFakeFileExporter } from './fakes/fileExporter';
 import { createFakeFileStore } from './fakes/fileStore';
 import { createFakeKeyValueStore } from './fakes/keyValueStore';
 import { createFakeLifecycle } from './fakes/lifecycle';
-import { createTestNetwork } from './fakes/network';
-import { createFakeFileExporter } from './fakes/fileExporter';
-import { createFakePdfViewer } from './fakes/pdfViewer';
 import { createFakeMaps } from './fakes/maps';
-import { createSyncPushGateway } from '@/services/push/syncPushGateway';
-import { createFakeLocation } from '@/dev/fakeLocation';
+import { createTestNetwork } from './fakes/network';
+import { createFakePdfViewer } from './fakes/pdfViewer';
 
 /** A phone: its storage and files outlive the runtimes that are started on it. */
 export function createTestDevice(serviceOverrides = {}) {
