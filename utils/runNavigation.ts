@@ -9,6 +9,10 @@ export function openRun(driverId: string | null, date?: string): void {
   router.push(`/allocator/runs/${driverId ?? UNASSIGNED_RUN_ID}${query}`);
 }
 
+export function openThread(driverId: string): void {
+  router.push(`/allocator/messages/${driverId}`);
+}
+
 export function openNewJob(driverId: string | null, date: string): void {
   const driverQuery = driverId ? `&driverId=${driverId}` : '';
   router.push(`/allocator/jobs/create?date=${date}${driverQuery}`);

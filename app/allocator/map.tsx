@@ -41,6 +41,7 @@ export default function MapRoute(): ReactNode {
       {showsMap && (
         <FleetMap
           isInteractive
+          hasLabels
           drivers={drivers}
           onDriverPress={setSelectedId}
           onLoadTimeout={mapMode.reportLoadTimeout}

@@ -4,15 +4,19 @@ import type { ReactNode } from 'react';
 import { AnswerList } from '@/components/checklists/AnswerList';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { Text } from '@/components/ui/Text';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useDayRun } from '@/hooks/board/useDayRun';
 import { useJobQuery } from '@/hooks/jobs/useJobQuery';
 import { useSession } from '@/hooks/session/useSession';
 import { useRecord, useRecords } from '@/hooks/sync/useRecords';
+import { useToday } from '@/hooks/useClock';
 import { canReceiveMessages } from '@/server/src/domain/messages';
 import { getChecklistResult } from '@/services/api/generated/api';
 import type { Alert } from '@/services/api/generated/api.schemas';
+import { describeWorkload } from '@/services/board/driverStatus';
 import { selectJobRoute } from '@/services/sync/selectors';
 import { formatJobNumber, formatRoute } from '@/utils/jobFormat';
+import { openRun, openThread } from '@/utils/runNavigation';
 import { joinDetails } from '@/utils/textFormat';
 
 function ChecklistAnswers({ resultId }: { resultId: string }): ReactNode {
@@ -27,9 +31,7 @@ function ChecklistAnswers({ resultId }: { resultId: string }): ReactNode {
   if (!result) return <LoadingState error={error} onRetry={refetch} />;
   return (
     <>
-      <Text variant="overline" color="muted">
-        {result.name} answers
-      </Text>
+      <SectionHeading>{result.name} answers</SectionHeading>
       <AnswerList answers={result.answers} />
     </>
   );
@@ -51,6 +53,18 @@ function JobLink({ jobId }: { jobId: string }): ReactNode {
   );
 }
 
+function RunLink({ driverId }: { driverId: string }): ReactNode {
+  const { run } = useDayRun(driverId, useToday());
+  return (
+    <LinkCard
+      icon="list-outline"
+      title="Open the run"
+      detail={describeWorkload(run)}
+      onPress={() => openRun(driverId)}
+    />
+  );
+}
+
 function ThreadLink({ driverId }: { driverId: string }): ReactNode {
   const driver = useRecord('users', driverId);
   if (!driver || !canReceiveMessages(driver)) return null;
@@ -58,7 +72,7 @@ function ThreadLink({ driverId }: { driverId: string }): ReactNode {
     <LinkCard
       icon="chatbubble-outline"
       title={`Message ${driver.name}`}
-      onPress={() => router.push(`/allocator/messages/${driverId}`)}
+      onPress={() => openThread(driverId)}
     />
   );
 }
@@ -68,6 +82,7 @@ export function AlertRecord({ alert }: { alert: Alert }): ReactNode {
   return (
     <>
       <ThreadLink driverId={alert.driverId} />
+      <RunLink driverId={alert.driverId} />
       {alert.jobId !== null && <JobLink jobId={alert.jobId} />}
       {alert.checklistResultId !== null && <ChecklistAnswers resultId={alert.checklistResultId} />}
     </>

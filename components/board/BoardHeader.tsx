@@ -27,12 +27,14 @@ export function BoardHeader({ board, date }: { board: Board; date: string }): Re
     (total, { run }) => total + countRunJobs(run),
     board.unassignedJobs.length,
   );
-  const loads = formatCount(jobCount, 'load');
+  const loadCountText = formatCount(jobCount, 'load');
   const tonnes = sumDeliveredTonnes(completedJobs);
   const subtitle = joinDetails(
     formatDay(date, today),
     jobCount > 0 &&
-      (date === today ? `${formatNumber(completedJobs.length)} of ${loads}` : `${loads} planned`),
+      (date === today
+        ? `${formatNumber(completedJobs.length)} of ${loadCountText}`
+        : `${loadCountText} planned`),
     tonnes > 0 && `${formatNumber(tonnes)} t`,
   );
   return <TabHeader title="Board" subtitle={subtitle} trailing={<ConnectionBadge />} />;

@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { SegmentedProgress } from '@/components/ui/SegmentedProgress';
 import { Text } from '@/components/ui/Text';
 import { useDriverPosition } from '@/hooks/board/useDriverPosition';
+import { useDriverWarning } from '@/hooks/board/useDriverWarning';
 import { useRestSummary } from '@/hooks/fatigue/useRestSummary';
 import { useRecords } from '@/hooks/sync/useRecords';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
@@ -23,11 +24,14 @@ export const DriverCard = memo(function DriverCard({ driver }: { driver: BoardDr
   const position = useDriverPosition(id);
   const now = useNow();
   const restSummary = useRestSummary(id);
+  const warning = useDriverWarning(driver);
   const stop = useRecords((records) => describeDriverStop(records, driver));
   // While this phone is offline, an old position says nothing about the driver's signal.
   const livePosition = useSyncStatus('isServerReachable') ? position : undefined;
   const { kind, ...badge } = getDriverStatus(driver, livePosition, now);
-  const detail = capitaliseFirstLetter(joinDetails(rego, stop));
+  // A warning replaces the status badge, so a wait or a lost signal moves to the detail line.
+  const statusText = warning !== null && kind !== 'onShift' && badge.label.toLowerCase();
+  const detail = capitaliseFirstLetter(joinDetails(rego, statusText, stop));
   const jobCount = countRunJobs(run);
   const completedCount = run.completedJobs.length;
   const progress =
@@ -42,7 +46,7 @@ export const DriverCard = memo(function DriverCard({ driver }: { driver: BoardDr
             <Text grow variant="item" numberOfLines={2}>
               {name}
             </Text>
-            <Badge {...badge} />
+            {warning ? <Badge tone="danger" label={warning} /> : <Badge {...badge} />}
           </Row>
           {detail !== '' && (
             <Text variant="caption" color="muted" numberOfLines={1}>

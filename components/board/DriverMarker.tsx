@@ -20,12 +20,15 @@ interface DriverMarkerProps {
   driver: BoardDriver;
   /** Passed in, so that the whole fleet shares one timer. */
   now: string;
+  /** False draws a dot without the rego. */
+  hasLabel: boolean;
   onPress: (driverId: string) => void;
 }
 
 export const DriverMarker = memo(function DriverMarker({
   driver,
   now,
+  hasLabel,
   onPress,
 }: DriverMarkerProps): ReactNode {
   const { MapMarker } = useServices().maps;
@@ -33,20 +36,23 @@ export const DriverMarker = memo(function DriverMarker({
   if (!position) return null;
   const status = getDriverStatus(driver, position, now);
   const text = driver.rego ?? formatInitials(driver.name);
+  const backgroundColor = MARKER_COLORS[status.kind];
 
   return (
     <MapMarker
-      key={`${status.kind}.${text}`}
+      key={`${status.kind}.${hasLabel && text}`}
       lat={position.lat}
       lng={position.lng}
       label={`Map marker: ${driver.name}, ${status.label}`}
       onPress={() => onPress(driver.id)}
     >
       <View style={styles.target}>
-        <View style={[styles.pill, { backgroundColor: MARKER_COLORS[status.kind] }]}>
-          <Text variant="small" color="onPrimary" numberOfLines={1} allowFontScaling={false}>
-            {text}
-          </Text>
+        <View style={[styles.marker, hasLabel ? styles.pill : styles.dot, { backgroundColor }]}>
+          {hasLabel && (
+            <Text variant="small" color="onPrimary" numberOfLines={1} allowFontScaling={false}>
+              {text}
+            </Text>
+          )}
         </View>
       </View>
     </MapMarker>
@@ -54,11 +60,15 @@ export const DriverMarker = memo(function DriverMarker({
 });
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
-  pill: {
+  target: {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    justifyContent: 'center',
+  },
+  pill: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  dot: { width: spacing.md, height: spacing.md },
+  marker: {
     borderWidth: borderWidths.strong,
     borderRadius: radius.pill,
     borderColor: lightColors.onPrimary,

@@ -46,6 +46,7 @@ function useFleetBounds(drivers: BoardDriver[]): MapBounds {
 interface FleetMapProps {
   drivers: BoardDriver[];
   isInteractive: boolean;
+  hasLabels: boolean;
   onDriverPress: (driverId: string) => void;
   onLoadTimeout: () => void;
 }
@@ -54,6 +55,7 @@ interface FleetMapProps {
 export function FleetMap({
   drivers,
   isInteractive,
+  hasLabels,
   onDriverPress,
   onLoadTimeout,
 }: FleetMapProps): ReactNode {
@@ -82,7 +84,13 @@ export function FleetMap({
       onLoaded={() => setIsLoaded(true)}
     >
       {drivers.map((driver) => (
-        <DriverMarker key={driver.id} driver={driver} now={now} onPress={onDriverPress} />
+        <DriverMarker
+          key={driver.id}
+          driver={driver}
+          now={now}
+          hasLabel={hasLabels}
+          onPress={onDriverPress}
+        />
       ))}
     </MapView>
   );

@@ -16,6 +16,16 @@ import { PositionRow } from './PositionRow';
 
 const MAP_HEIGHT = 196;
 const MAX_LISTED_DRIVERS = 4;
+/** More markers than this overlap at MAP_HEIGHT, so they become dots that open the full map. */
+const MAX_LABELLED_MARKERS = 12;
+
+function openFullMap(): void {
+  router.push('/allocator/map');
+}
+
+function openFullList(): void {
+  router.push('/allocator/map?mode=list');
+}
 
 interface MapPanelProps {
   /** The drivers on shift. */
@@ -26,7 +36,7 @@ interface MapPanelProps {
 export function MapPanel({ drivers, mapMode }: MapPanelProps): ReactNode {
   const styles = useStyles();
   const { mode, fallbackReason, reportLoadTimeout } = mapMode;
-  const openFullScreen = (): void => router.push(`/allocator/map?mode=${mode}`);
+  const hasLabels = drivers.length <= MAX_LABELLED_MARKERS;
 
   return (
     <View style={[styles.frame, mode === 'map' && styles.map]}>
@@ -34,14 +44,19 @@ export function MapPanel({ drivers, mapMode }: MapPanelProps): ReactNode {
         <FleetMap
           drivers={drivers}
           isInteractive={false}
-          onDriverPress={openRun}
+          hasLabels={hasLabels}
+          onDriverPress={hasLabels ? openRun : openFullMap}
           onLoadTimeout={reportLoadTimeout}
         />
       )}
       <Row justify="space-between" style={styles.controls}>
         <MapModeSwitch mapMode={mapMode} />
         <View style={styles.frame}>
-          <IconButton icon="expand-outline" label="Full screen" onPress={openFullScreen} />
+          <IconButton
+            icon="expand-outline"
+            label="Full screen"
+            onPress={mode === 'map' ? openFullMap : openFullList}
+          />
         </View>
       </Row>
       {mode === 'list' && (
@@ -56,7 +71,7 @@ export function MapPanel({ drivers, mapMode }: MapPanelProps): ReactNode {
               size="compact"
               variant="outline"
               label={`Show all ${drivers.length}`}
-              onPress={openFullScreen}
+              onPress={openFullList}
             />
           )}
         </Column>

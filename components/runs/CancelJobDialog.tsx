@@ -5,7 +5,7 @@ import { useSession } from '@/hooks/session/useSession';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import type { Job } from '@/services/api/generated/api.schemas';
 import { generateId } from '@/utils/ids';
-import { formatRoute } from '@/utils/jobFormat';
+import { formatJobNumber, formatRoute } from '@/utils/jobFormat';
 import { showToast } from '@/utils/toast';
 
 export function CancelJobDialog({ job, onClose }: { job: Job; onClose: () => void }): ReactNode {
@@ -21,7 +21,7 @@ export function CancelJobDialog({ job, onClose }: { job: Job; onClose: () => voi
   return (
     <ConfirmDialog
       title="Cancel this job?"
-      message={`${formatRoute(route)} for ${job.customer} won't be delivered. This can't be undone.`}
+      message={`${formatJobNumber(job)} for ${job.customer} (${formatRoute(route)}) won't be delivered. This can't be undone.`}
       confirmLabel="Cancel job"
       cancelLabel="Keep job"
       onConfirm={cancelJob}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StackHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,6 +7,7 @@ import { useToday } from '@/hooks/useClock';
 import type { User } from '@/services/api/generated/api.schemas';
 import { findOpenShift } from '@/services/sync/selectors';
 import { formatDay } from '@/utils/dateFormat';
+import { openThread } from '@/utils/runNavigation';
 import { joinDetails } from '@/utils/textFormat';
 
 export function DriverRunHeader({ driver, date }: { driver: User; date: string }): ReactNode {
@@ -25,7 +25,7 @@ export function DriverRunHeader({ driver, date }: { driver: User; date: string }
         <IconButton
           icon="chatbubble-outline"
           label={`Message ${driver.name}`}
-          onPress={() => router.push(`/allocator/messages/${driver.id}`)}
+          onPress={() => openThread(driver.id)}
         />
       }
     />

@@ -1,47 +1,44 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { ItemRowProps } from '@/components/ui/ItemRow';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { List, ListToolbar } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { useBoard } from '@/hooks/board/useBoard';
 import { useBoardDate } from '@/hooks/board/useBoardDate';
+import { useDriverWarning } from '@/hooks/board/useDriverWarning';
 import { useSession } from '@/hooks/session/useSession';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { isJobInProgress } from '@/server/src/domain/jobs';
 import type { Job } from '@/services/api/generated/api.schemas';
 import type { BoardDriver } from '@/services/board/board';
+import { describeWorkload } from '@/services/board/driverStatus';
 import { generateId } from '@/utils/ids';
 import { matchesSearch } from '@/utils/search';
 import { formatCount, joinDetails } from '@/utils/textFormat';
 import { showToast } from '@/utils/toast';
 
-interface RunOption {
-  id: string;
-  driverId: string | null;
-  row: ItemRowProps;
+interface DriverOptionProps {
+  driver: BoardDriver;
+  onPress: () => void;
 }
 
-const UNASSIGNED_OPTION: RunOption = {
-  id: 'unassigned',
-  driverId: null,
-  row: { icon: 'cube-outline', tone: 'info', title: 'Unassigned', detail: 'Choose a driver later' },
-};
-
-function buildDriverOption({ id, name, shift, rego, run }: BoardDriver): RunOption {
-  const jobCount = run.unfinishedJobs.length;
-  const workload = jobCount > 0 ? `${formatCount(jobCount, 'job')} to do` : 'Nothing to do';
-  return {
-    id,
-    driverId: id,
-    row: {
-      icon: 'person-outline',
-      tone: shift ? 'success' : 'neutral',
-      title: name,
-      detail: joinDetails(shift && 'On shift', rego, workload),
-    },
-  };
+function DriverOption({ driver, onPress }: DriverOptionProps): ReactNode {
+  const { name, shift, rego, run } = driver;
+  const warning = useDriverWarning(driver);
+  return (
+    <LinkCard
+      icon="person-outline"
+      tone={shift && !warning ? 'success' : 'neutral'}
+      title={name}
+      detail={joinDetails(shift && !warning && 'On shift', rego, describeWorkload(run))}
+      trailing={warning && <Badge tone="danger" label={warning} />}
+      onPress={onPress}
+    />
+  );
 }
 
 interface ReassignJobsListProps {
@@ -54,20 +51,30 @@ interface ReassignJobsListProps {
 export function ReassignJobsList({ jobs, onDone }: ReassignJobsListProps): ReactNode {
   const { outbox } = useSession();
   const [query, setQuery] = useState('');
-  const { drivers } = useBoard(useBoardDate(jobs[0]?.serviceDate));
-  const options = [
-    UNASSIGNED_OPTION,
-    ...drivers.filter((driver) => driver.isAssignable).map(buildDriverOption),
-  ]
-    .filter(({ driverId }) => driverId !== jobs[0]?.driverId)
-    .filter(({ row }) => matchesSearch(query, [row.title, row.detail]));
+  const currentDriverId = jobs[0]?.driverId;
+  const board = useBoard(useBoardDate(jobs[0]?.serviceDate));
+  const drivers = board.drivers
+    .filter(({ id, isAssignable }) => isAssignable && id !== currentDriverId)
+    .filter(({ name, rego }) => matchesSearch(query, [name, rego]));
 
-  const reassignJobs = useSaveAction(async ({ driverId, row }: RunOption) => {
+  const reassignJobs = useSaveAction(async (driver: BoardDriver | null) => {
     const jobIds = jobs.map((job) => job.id);
+    const driverId = driver?.id ?? null;
     await outbox.enqueue('jobReassignment', { id: generateId(), jobIds, driverId });
-    showToast('success', `${formatCount(jobIds.length, 'job')} moved to ${row.title}`);
+    const runName = driver?.name ?? 'Unassigned';
+    showToast('success', `${formatCount(jobIds.length, 'job')} moved to ${runName}`);
     onDone();
   });
+
+  const unassignedOption = (
+    <LinkCard
+      icon="cube-outline"
+      tone="info"
+      title="Unassigned"
+      detail="Choose a driver later"
+      onPress={() => reassignJobs(null)}
+    />
+  );
 
   return (
     <>
@@ -78,10 +85,14 @@ export function ReassignJobsList({ jobs, onDone }: ReassignJobsListProps): React
         <SearchField placeholder="Search by driver or rego" value={query} onChange={setQuery} />
       </ListToolbar>
       <List
-        data={options}
-        renderItem={({ item }) => <LinkCard {...item.row} onPress={() => reassignJobs(item)} />}
+        data={drivers}
+        renderItem={({ item }) => <DriverOption driver={item} onPress={() => reassignJobs(item)} />}
+        ListHeaderComponent={currentDriverId && query === '' ? unassignedOption : null}
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={<EmptyState icon="search-outline" title="No drivers found" />}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Tile } from '@/components/ui/Tile';
 import { spacing } from '@/constants/theme';
 import { useTimeZone } from '@/hooks/session/useAccount';
@@ -17,20 +17,12 @@ import { formatDayAndTime } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/textFormat';
 import { RunJobSummary } from './RunJobSummary';
 
-function SectionHeading({ title }: { title: string }): ReactNode {
-  return (
-    <Text role="heading" variant="overline" color="muted" style={styles.heading}>
-      {title}
-    </Text>
-  );
-}
-
 function ShiftSection({ shift }: { shift: Shift }): ReactNode {
   const vehicle = useRecord('vehicles', shift.vehicleId);
   const startText = formatDayAndTime(shift.startAt, useTimeZone(), useToday());
   return (
     <>
-      <SectionHeading title="Shift" />
+      <SectionHeading style={styles.heading}>Shift</SectionHeading>
       <Card padding="md">
         <ItemRow
           icon="time-outline"
@@ -52,7 +44,9 @@ interface RunFooterProps {
 export function RunFooter({ completedJobs, shift }: RunFooterProps): ReactNode {
   return (
     <Column>
-      {completedJobs.length > 0 && <SectionHeading title="Completed" />}
+      {completedJobs.length > 0 && (
+        <SectionHeading style={styles.heading}>Completed</SectionHeading>
+      )}
       {completedJobs.map((job, index) => (
         <Card key={job.id} padding="md" onPress={() => router.push(`/allocator/jobs/${job.id}`)}>
           <Row>

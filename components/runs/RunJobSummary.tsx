@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +14,7 @@ import { joinDetails } from '@/utils/textFormat';
 import { RunJobBadges } from './RunJobBadges';
 
 /** The text of a job's row on an allocator's run. It fills the rest of a Row. */
-export function RunJobSummary({ job }: { job: Job }): ReactNode {
+export const RunJobSummary = memo(function RunJobSummary({ job }: { job: Job }): ReactNode {
   const route = useJobRoute(job);
   const timeZone = useTimeZone();
   const today = useToday();
@@ -42,6 +42,6 @@ export function RunJobSummary({ job }: { job: Job }): ReactNode {
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ badges: { rowGap: spacing.xs } });

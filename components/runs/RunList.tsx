@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
-import { Text } from '@/components/ui/Text';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
 import { useRunReordering } from '@/hooks/board/useRunReordering';
 import type { Run } from '@/server/src/domain/runs';
@@ -54,9 +54,9 @@ export function RunList({ run, driverId, date, emptyState, footer }: RunListProp
   }
 
   const heading = (
-    <Text role="heading" variant="overline" color="muted" style={styles.heading}>
+    <SectionHeading style={styles.heading}>
       {jobs.length > 1 ? 'To do · drag to reorder' : 'To do'}
-    </Text>
+    </SectionHeading>
   );
 
   return (

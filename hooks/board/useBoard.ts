@@ -5,11 +5,12 @@ import { useToday } from '../useClock';
 
 export function useBoard(date: string): Board {
   const today = useToday();
-  const records = useRecords(({ jobs, users, shifts, vehicles }) => ({
+  const records = useRecords(({ jobs, users, shifts, vehicles, alerts }) => ({
     jobs,
     users,
     shifts,
     vehicles,
+    alerts,
   }));
   return useMemo(() => buildBoard(records, { date, today }), [records, date, today]);
 }

@@ -1,6 +1,9 @@
+import { compareNames } from '@/server/src/domain/comparators';
 import { selectRun, type Run } from '@/server/src/domain/runs';
-import type { Job, Shift, User } from '@/services/api/generated/api.schemas';
+import type { Alert, Job, Shift, User } from '@/services/api/generated/api.schemas';
 import type { Records } from '@/services/sync/records';
+
+type BoardRecords = Pick<Records, 'jobs' | 'users' | 'shifts' | 'vehicles' | 'alerts'>;
 
 interface BoardDay {
   /** The day shown: `today` or later, as yyyy-MM-dd. */
@@ -17,6 +20,8 @@ export interface BoardDriver {
   shift: Shift | undefined;
   rego: string | undefined;
   run: Run<Job>;
+  /** True until the driver's urgent problem report, such as a breakdown, is resolved. */
+  hasUrgentProblem: boolean;
 }
 
 export interface Board {
@@ -24,8 +29,6 @@ export interface Board {
   drivers: BoardDriver[];
   unassignedJobs: Job[];
 }
-
-const nameCollator = new Intl.Collator('en-AU');
 
 export function countRunJobs(run: Run<Job>): number {
   return run.completedJobs.length + run.unfinishedJobs.length;
@@ -52,25 +55,28 @@ function groupJobsByDriverId(jobs: Job[]): Map<string | null, Job[]> {
   return groups;
 }
 
+function isOpenUrgentProblem({ kind, priority, resolvedAt }: Alert): boolean {
+  return kind === 'reported_problem' && priority === 'high' && !resolvedAt;
+}
+
 function getSortGroup({ shift, run }: BoardDriver): number {
   if (shift) return 0;
   return countRunJobs(run) > 0 ? 1 : 2;
 }
 
 function compareDrivers(first: BoardDriver, second: BoardDriver): number {
-  return (
-    getSortGroup(first) - getSortGroup(second) || nameCollator.compare(first.name, second.name)
-  );
+  return getSortGroup(first) - getSortGroup(second) || compareNames(first.name, second.name);
 }
 
 /** Groups the jobs once, so the cost follows the number of jobs and not jobs × drivers. */
 export function buildBoard(
-  { jobs, users, shifts, vehicles }: Pick<Records, 'jobs' | 'users' | 'shifts' | 'vehicles'>,
+  { jobs, users, shifts, vehicles, alerts }: BoardRecords,
   day: BoardDay,
 ): Board {
   const jobsByDriverId = groupJobsByDriverId(Object.values(jobs));
   const openShifts = Object.values(shifts).filter((shift) => shift.status === 'open');
   const shiftsByDriverId = new Map(openShifts.map((shift) => [shift.driverId, shift]));
+  const urgentProblems = Object.values(alerts).filter(isOpenUrgentProblem);
 
   function buildDriver({ id, name, role, archivedAt }: User): BoardDriver {
     const shift = day.date === day.today ? shiftsByDriverId.get(id) : undefined;
@@ -81,6 +87,7 @@ export function buildBoard(
       shift,
       rego: shift && vehicles[shift.vehicleId]?.rego,
       run: selectDayRun(jobsByDriverId.get(id) ?? [], day, id, shift),
+      hasUrgentProblem: urgentProblems.some((alert) => alert.driverId === id),
     };
   }
 

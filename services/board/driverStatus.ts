@@ -2,15 +2,18 @@ import type { IconName } from '@/constants/icons';
 import { JOB_STATUS_BADGES } from '@/constants/jobLabels';
 import type { Tone } from '@/constants/theme';
 import { isJobInProgress } from '@/server/src/domain/jobs';
+import type { Run } from '@/server/src/domain/runs';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { calculateWaitMinutes, findOpenWait, type WaitEvent } from '@/server/src/domain/waits';
-import type { Position } from '@/services/api/generated/api.schemas';
+import type { Job, Position } from '@/services/api/generated/api.schemas';
 import type { Records } from '@/services/sync/records';
 import { selectJobRoute } from '@/services/sync/selectors';
 import { formatDuration } from '@/utils/dateFormat';
+import { formatCount } from '@/utils/textFormat';
 import type { BoardDriver } from './board';
 
 /** A phone on shift reports every 30 s. */
-const SIGNAL_TIMEOUT_MS = 5 * 60_000;
+const SIGNAL_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 export interface DriverStatus {
   kind: 'waiting' | 'noSignal' | 'onShift' | 'offShift';
@@ -76,4 +79,10 @@ export function describeDriverStop(
   return status === 'enroute_pickup' || status === 'enroute_drop'
     ? `to ${location.name}`
     : location.name;
+}
+
+/** Example: "3 jobs to do". */
+export function describeWorkload({ unfinishedJobs }: Run<Job>): string {
+  const jobCount = unfinishedJobs.length;
+  return jobCount > 0 ? `${formatCount(jobCount, 'job')} to do` : 'Nothing to do';
 }

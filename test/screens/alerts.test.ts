@@ -64,6 +64,17 @@ test("shows an alert's photo, its old job and the way to the driver's thread", a
   expect(app.getPathname()).toBe(`/allocator/messages/${company.driver.id}`);
 });
 
+test("opens the driver's run from a breakdown alert", async () => {
+  const { company, driver } = await setUpJob({ lastStepKind: 'load' });
+  await reportProblem(driver, { reason: 'breakdown' });
+  const app = await launchApp(company.allocator, INBOX_OPTIONS);
+  await app.tap(/Problem reported/);
+  await screen.findByText('1 job to do');
+  await app.tap('Open the run');
+  await screen.findByText('Move jobs');
+  expect(app.getPathname()).toBe(`/allocator/runs/${company.driver.id}`);
+});
+
 test('returns a vehicle to service only with a note', async () => {
   const { company, driver } = await setUpCompany();
   const prestart = buildChecklist(company.prestartTemplate, ['false']);

@@ -9,6 +9,7 @@ import {
   startShift,
 } from '@/server/test/support/apiActions';
 import { getRunJobNumbers } from '@/server/test/support/runActions';
+import { setUpWorkedShift } from '../support/fatigueSetup';
 import { getShownJobNumbers, launchAllocatorRun, setUpRun } from '../support/runScreens';
 import { queueStep } from '../support/sessionActions';
 import { launchApp } from '../support/testApp';
@@ -32,6 +33,35 @@ async function launchRun(jobCount) {
   await waitUntil(() => getShownJobNumbers().length === jobCount);
   return { ...fixtures, app };
 }
+
+describe('navigation', () => {
+  test.each([
+    ['Message Driver One', 'No messages yet'],
+    ['Add job', 'Create job'],
+  ])('"%s" opens its screen', async (label, expectedText) => {
+    const { app } = await launchRun(1);
+    await app.tap(label);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Open job', 'Timeline'],
+    ['Edit', 'Save changes'],
+    ['Duplicate', 'Copy of J-1001'],
+  ])('the job action "%s" opens its screen', async (label, expectedText) => {
+    const { app } = await launchRun(1);
+    await app.tap(/J-1001/);
+    await app.tap(label);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a completed job opens Proof review', async () => {
+    const { app, driver, shift, jobs } = await launchRun(1);
+    await advanceJob(driver, jobs[0], shift, 'complete');
+    await app.tap(/[ap]m · 20 t Road base/);
+    expect(await screen.findByText('Share PDF')).toBeOnTheScreen();
+  });
+});
 
 describe('reordering', () => {
   test('a job that arrives by socket during a drag appears once, after the drop', async () => {
@@ -133,6 +163,16 @@ describe('moving jobs', () => {
     await screen.findByText('Every job has a driver');
     await waitUntilSynced(app.session);
     expect(await getRunJobNumbers(allocator, company.otherDriver.id)).toEqual([1001]);
+  });
+
+  test('the driver list flags a driver who is blocked by a fatigue limit', async () => {
+    const { company, allocator } = await setUpWorkedShift(13);
+    await createJob(allocator, company, { driverId: null });
+    const app = await launchApp(company.allocator, { url: '/allocator/runs/unassigned' });
+
+    for (const name of [/J-1002/, 'Assign']) await app.tap(name);
+
+    expect(await screen.findByText('Must rest')).toBeOnTheScreen();
   });
 
   test("a loaded truck's job and the rest of its run move to another driver, who finishes them", async () => {

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { createJob } from '@/server/test/support/apiActions';
+import { reportProblem } from '@/server/test/support/messageActions';
 import { addDays } from '@/utils/dateFormat';
+import { generateId } from '@/utils/ids';
 import { createFakeMaps } from '../support/fakes/maps';
+import { setUpWorkedShift } from '../support/fatigueSetup';
 import { getShownJobNumbers } from '../support/runScreens';
 import { queueStep } from '../support/sessionActions';
 import { launchApp } from '../support/testApp';
@@ -9,7 +13,6 @@ import { saveRecord, setUpCompany, setUpJob } from '../support/testCompany';
 import { createTestDevice } from '../support/testDevice';
 import { startSignedInRuntime } from '../support/testRuntime';
 
-const MS_PER_MINUTE = 60_000;
 const EXPECTED_COORDINATES = '-33.80000, 151.10000';
 
 function sendPosition(driver, overrides = {}) {
@@ -59,6 +62,21 @@ describe('drivers', () => {
     app.device.advanceClock(18.2 * MS_PER_MINUTE);
     await screen.findAllByText(/min ago$/);
     expect(screen.getByText('To pickup')).toBeOnTheScreen();
+  });
+
+  test('flags a driver until their breakdown alert is resolved', async () => {
+    const { company, driver } = await launchBoard();
+    const alertId = generateId();
+    await reportProblem(driver, { id: alertId, reason: 'breakdown' });
+    expect(await screen.findByText('Problem')).toBeOnTheScreen();
+    await saveRecord(company, 'alerts', { resolvedAt: new Date().toISOString() }, alertId);
+    expect(await screen.findByText('To pickup')).toBeOnTheScreen();
+  });
+
+  test('flags a driver who is blocked by a fatigue limit', async () => {
+    const { company } = await setUpWorkedShift(13);
+    await launchApp(company.allocator);
+    expect(await screen.findByText('Must rest')).toBeOnTheScreen();
   });
 
   test('lists an archived driver only while they hold jobs', async () => {

@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
+import { MS_PER_MINUTE } from '@/server/src/domain/time';
 import { startShift } from '@/server/test/support/apiActions';
 import { createRun } from '@/server/test/support/runActions';
 import { test } from '../support/browser/demoFixtures';
 import { dragRunRow } from '../support/browser/runDrag';
-
-const MS_PER_MINUTE = 60_000;
 
 test('the Board and a run', async ({ openPhone, getDemoUser }) => {
   const phone = await openPhone(getDemoUser('Allocator One'));
@@ -13,6 +12,10 @@ test('the Board and a run', async ({ openPhone, getDemoUser }) => {
   await phone.page.mouse.move(200, 500);
   await phone.page.mouse.wheel(0, 2000);
   await phone.captureScreen('board-scrolled');
+  await phone.tap('Search drivers');
+  await phone.fill('Search by driver or rego', 'xq4');
+  await phone.captureScreen('board-search');
+  await phone.tap('Cancel');
   await phone.tap('Full screen');
   await phone.tap(/Map marker: Driver Three/);
   await phone.captureScreen('board-map');
@@ -40,7 +43,9 @@ test('the Board and a run', async ({ openPhone, getDemoUser }) => {
   await phone.captureScreen('board-move-jobs');
   await phone.tap('Choose a driver');
   await phone.captureScreen('board-move-driver');
-  for (const name of ['Close', 'Back']) await phone.tap(name);
+  for (const name of ['Close', /Not seen yet/, 'Cancel job']) await phone.tap(name);
+  await phone.captureScreen('board-cancel-job');
+  for (const name of ['Keep job', 'Back']) await phone.tap(name);
   await phone.captureScreen('board-offline');
 });
 

@@ -27,7 +27,7 @@ export default function AlertRoute(): ReactNode {
   const { outbox, drafts, services } = useSession();
   const alert = useRecord('alerts', id);
   const vehicle = useRecord('vehicles', alert?.vehicleId);
-  const resolver = useRecord('users', alert?.resolvedById);
+  const resolvedBy = useRecord('users', alert?.resolvedById);
   const draftKey = `alertResolution.${id}`;
   const form = useForm({
     defaultValues: drafts.read<{ note: string }>(draftKey) ?? { note: '' },
@@ -60,7 +60,7 @@ export default function AlertRoute(): ReactNode {
     );
   }
 
-  const groundsVehicle = vehicle?.faults.some(
+  const hasCriticalFault = vehicle?.faults.some(
     (fault) => fault.critical && fault.checklistResultId === alert.checklistResultId,
   );
   return (
@@ -70,7 +70,7 @@ export default function AlertRoute(): ReactNode {
         !alert.resolvedAt && (
           <Button
             icon="checkmark"
-            label={groundsVehicle ? `Return ${vehicle?.rego} to service` : 'Resolve'}
+            label={hasCriticalFault ? `Return ${vehicle?.rego} to service` : 'Resolve'}
             onPress={resolveAlert}
           />
         )
@@ -81,7 +81,7 @@ export default function AlertRoute(): ReactNode {
         <Banner
           tone="success"
           icon="checkmark-circle"
-          title={`Resolved by ${resolver?.name ?? 'an allocator'}`}
+          title={`Resolved by ${resolvedBy?.name ?? 'an allocator'}`}
           message={alert.resolutionNote ?? undefined}
         />
       ) : (
