@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { buildMediaUrl } from '@/server/src/domain/media';
 import { JOB_STEP_KINDS, applyJobStep } from '@/server/src/domain/jobSteps';
+import { buildMediaUrl } from '@/server/src/domain/media';
 import { buildJobPlan, buildQuantities } from '@/server/test/support/apiActions';
 
 const DRIVER_COUNT = 200;
