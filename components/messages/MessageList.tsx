@@ -1,11 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { Text } from '@/components/ui/Text';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
 import { useThreadMessages } from '@/hooks/messages/useThreadMessages';
 import { useTimeZone } from '@/hooks/session/useAccount';
@@ -23,21 +23,21 @@ interface MessageRowProps {
   today: string;
 }
 
-function MessageRow({ message, previousMessage, today }: MessageRowProps): ReactNode {
+const MessageRow = memo(function MessageRow({
+  message,
+  previousMessage,
+  today,
+}: MessageRowProps): ReactNode {
   const timeZone = useTimeZone();
   const date = getLocalDate(message.sentAt, timeZone);
   const startsDay = !previousMessage || getLocalDate(previousMessage.sentAt, timeZone) !== date;
   return (
     <Column style={styles.row}>
-      {startsDay && (
-        <Text role="heading" variant="overline" color="muted" align="center">
-          {formatDay(date, today)}
-        </Text>
-      )}
+      {startsDay && <SectionHeading align="center">{formatDay(date, today)}</SectionHeading>}
       <MessageBubble message={message} timeText={formatTime(message.sentAt, timeZone)} />
     </Column>
   );
-}
+});
 
 interface MessageListProps {
   ref: Ref<FlatList<Message>>;

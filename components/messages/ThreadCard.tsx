@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +11,7 @@ import { useRecord } from '@/hooks/sync/useRecords';
 import { useToday } from '@/hooks/useClock';
 import type { Message } from '@/services/api/generated/api.schemas';
 import { formatDay, formatTime, getLocalDate } from '@/utils/dateFormat';
+import { openThread } from '@/utils/runNavigation';
 
 function formatTimeOrDay(instant: string, timeZone: string, today: string): string {
   const date = getLocalDate(instant, timeZone);
@@ -22,13 +23,12 @@ function formatPreview(message: Message, senderName: string | undefined): string
   return isFromDriver || !senderName ? message.body : `${senderName}: ${message.body}`;
 }
 
-interface ThreadCardProps {
-  thread: Thread;
-  onPress: () => void;
-}
-
-export function ThreadCard({ thread, onPress }: ThreadCardProps): ReactNode {
-  const { driver, latestMessage, unreadCount } = thread;
+/** Takes the fields of a thread as props, so that a new message re-renders only its own row. */
+export const ThreadCard = memo(function ThreadCard({
+  driver,
+  latestMessage,
+  unreadCount,
+}: Thread): ReactNode {
   const { userId } = useSession();
   const timeZone = useTimeZone();
   const today = useToday();
@@ -37,7 +37,7 @@ export function ThreadCard({ thread, onPress }: ThreadCardProps): ReactNode {
   const hasUnread = unreadCount > 0;
 
   return (
-    <Card padding="md" onPress={onPress}>
+    <Card padding="md" onPress={() => openThread(driver.id)}>
       <Row>
         <Avatar name={driver.name} />
         <Column grow gap="xxs">
@@ -67,4 +67,4 @@ export function ThreadCard({ thread, onPress }: ThreadCardProps): ReactNode {
       </Row>
     </Card>
   );
-}
+});

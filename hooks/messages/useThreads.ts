@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { compareNames } from '@/server/src/domain/comparators';
 import { canReceiveMessages, compareMessages, isUnreadMessage } from '@/server/src/domain/messages';
 import type { Message, User } from '@/services/api/generated/api.schemas';
 import { useSession } from '../session/useSession';
@@ -17,7 +18,7 @@ function compareThreads(first: Thread, second: Thread): number {
     return compareMessages(second.latestMessage, first.latestMessage);
   return (
     Number(!first.latestMessage) - Number(!second.latestMessage) ||
-    first.driver.name.localeCompare(second.driver.name)
+    compareNames(first.driver.name, second.driver.name)
   );
 }
 

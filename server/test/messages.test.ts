@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { messages } from '../src/db/schema/index.ts';
+import { MS_PER_DAY } from '../src/domain/time.ts';
 import { getWorkingSet } from './support/apiActions.ts';
 import { test } from './support/fixtures.ts';
 import { connectLive } from './support/liveClient.ts';
 import { markMessagesRead, putMessage, sendMessage } from './support/messageActions.ts';
 
-const LAST_YEAR = new Date(Date.now() - 365 * 86_400_000).toISOString();
+const LAST_YEAR = new Date(Date.now() - 365 * MS_PER_DAY).toISOString();
 
 /** Every row has the same instant, which is the hardest case for a cursor. */
 function insertOldMessages(server, company, messageCount, overrides = {}) {

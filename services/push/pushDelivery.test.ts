@@ -1,5 +1,6 @@
 import { PUSH_SCRIPTS } from '@/dev/push/pushScripts';
 import { createScriptedPushGateway } from '@/dev/push/scriptedPushGateway';
+import { MS_PER_HOUR } from '@/server/src/domain/time';
 import { createJob, editJob, startShift } from '@/server/test/support/apiActions';
 import { reportProblem, sendMessage } from '@/server/test/support/messageActions';
 import { queuePod } from '@/test/support/sessionActions';
@@ -18,7 +19,7 @@ test('announces nothing old at the first sync, a restart or a new working set', 
   await createJob(allocator, company);
   await sendMessage(allocator, company.driver, 'Use gate 4');
   const phone = await startSignedInRuntime(company.driver);
-  phone.device.advanceClock(25 * 3_600_000);
+  phone.device.advanceClock(25 * MS_PER_HOUR);
   expect(await syncAndListNotifications(await restartRuntime(phone))).toEqual([]);
   expect(phone.device.services.speech.speak).not.toHaveBeenCalled();
 });

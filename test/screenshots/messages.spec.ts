@@ -55,4 +55,6 @@ test("an allocator's threads and alerts", async ({ openPhone, getDemoUser }) => 
   await phone.captureScreen('alerts');
   await phone.tap(/Problem reported/);
   await phone.captureScreen('alert-problem');
+  for (const name of ['Back', /Failed checklist.*Urgent/, /to service$/]) await phone.tap(name);
+  await phone.captureScreen('alert-checklist-error');
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { NotificationNotice } from '@/components/messages/NotificationNotice';
 import { ThreadCard } from '@/components/messages/ThreadCard';
@@ -31,9 +30,7 @@ export default function AllocatorMessagesRoute(): ReactNode {
       </ListToolbar>
       <List
         data={threads}
-        renderItem={({ item }) => (
-          <ThreadCard thread={item} onPress={() => router.push(`/allocator/messages/${item.id}`)} />
-        )}
+        renderItem={({ item }) => <ThreadCard {...item} />}
         ListEmptyComponent={
           <FirstSyncState>
             <EmptyState

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MessageThread } from '@/components/messages/MessageThread';
 import { FirstSyncState } from '@/components/sync/FirstSyncState';
@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useRecord, useRecords } from '@/hooks/sync/useRecords';
 import { findOpenShift } from '@/services/sync/selectors';
+import { openRun } from '@/utils/runNavigation';
 import { joinDetails } from '@/utils/textFormat';
 
 export default function ThreadRoute(): ReactNode {
@@ -33,11 +34,7 @@ export default function ThreadRoute(): ReactNode {
           title={driver.name}
           subtitle={joinDetails(shift ? 'On shift' : 'Off shift', vehicle?.rego)}
           trailing={
-            <IconButton
-              icon="list-outline"
-              label="Open run"
-              onPress={() => router.push(`/allocator/runs/${driverId}`)}
-            />
+            <IconButton icon="list-outline" label="Open run" onPress={() => openRun(driverId)} />
           }
         />
       }
