@@ -4,12 +4,13 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useSession } from '@/hooks/session/useSession';
 import { useRecordList } from '@/hooks/sync/useRecords';
+import { compareStrings } from '@/server/src/domain/comparators';
 
 export function AddLoadButtons(): ReactNode {
   const { userId } = useSession();
   const [lastJob] = useRecordList('jobs')
     .filter((job) => job.driverId === userId && job.status === 'completed')
-    .sort((first, second) => (second.completedAt ?? '').localeCompare(first.completedAt ?? ''));
+    .sort((first, second) => compareStrings(second.completedAt ?? '', first.completedAt ?? ''));
 
   return (
     <Row align="stretch">

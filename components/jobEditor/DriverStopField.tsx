@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { PLAN_FIELD_LABELS } from '@/constants/planFieldLabels';
 import { spacing } from '@/constants/theme';
 import { useRecordList } from '@/hooks/sync/useRecords';
+import { compareNames } from '@/server/src/domain/comparators';
 import { findNameConflict } from '@/server/src/domain/referenceData';
 import type { Location, TypedLocation } from '@/services/api/generated/api.schemas';
 import type { JobForm } from '@/services/jobs/jobForm';
@@ -29,7 +30,7 @@ function StopPicker({ options, onSelect, onAdd }: StopPickerProps): ReactNode {
   const isNewName = typedName !== '' && !findNameConflict(options, undefined, typedName);
   const matches = options
     .filter(({ name, address }) => matchesSearch(query, [name, address]))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareNames(first.name, second.name));
 
   return (
     <>

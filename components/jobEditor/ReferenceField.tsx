@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { SelectField } from '@/components/ui/SelectField';
+import { compareNames } from '@/server/src/domain/comparators';
 import type { JobForm } from '@/services/jobs/jobForm';
 
 const EMPTY_OPTION_ID = 'none';
@@ -26,7 +27,7 @@ export function ReferenceField({
       render={({ field, fieldState }) => {
         const options = records
           .filter((record) => !record.archivedAt || record.id === field.value)
-          .sort((first, second) => first.name.localeCompare(second.name))
+          .sort((first, second) => compareNames(first.name, second.name))
           .map((record) => ({ id: record.id, title: record.name, detail: record.address }));
         return (
           <SelectField

@@ -4,6 +4,7 @@ import { Column } from '@/components/ui/Layout';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { PROOF_LABELS } from '@/constants/jobLabels';
 import { useRecordList } from '@/hooks/sync/useRecords';
+import { compareNames } from '@/server/src/domain/comparators';
 import { isJobChecklist } from '@/server/src/domain/jobPlans';
 import { MAX_JOB_CHECKLISTS } from '@/server/src/domain/limits';
 import type { JobRequirements } from '@/services/api/generated/api.schemas';
@@ -25,7 +26,7 @@ export function RequirementsFields({ value, onChange }: RequirementsFieldsProps)
   const templates = useRecordList('checklistTemplates')
     .filter(isJobChecklist)
     .filter(({ id, archivedAt }) => !archivedAt || value.checklistTemplateIds.includes(id))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareNames(first.name, second.name));
 
   function setChecklistRequired(templateId: string, isRequired: boolean): void {
     const otherIds = value.checklistTemplateIds.filter((id) => id !== templateId);

@@ -33,7 +33,7 @@ export function JobListCard({ job, onPress }: { job: Job; onPress: () => void })
   const driver = useRecord('users', job.driverId);
   const vehicle = useRecord('vehicles', job.steps.at(-1)?.vehicleId);
   const day = formatDay(job.serviceDate, useToday());
-  const window = formatWindow(job, useTimeZone());
+  const windowText = formatWindow(job, useTimeZone());
   const docketNo = getDocketNo(job);
 
   return (
@@ -63,7 +63,7 @@ export function JobListCard({ job, onPress }: { job: Job; onPress: () => void })
           job.source === 'driver' && 'added by driver',
         )}
       />
-      <DetailLine icon="time-outline" text={joinDetails(day, window)} />
+      <DetailLine icon="time-outline" text={joinDetails(day, windowText)} />
     </Card>
   );
 }

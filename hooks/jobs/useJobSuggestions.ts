@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { compareNewestFirst } from '@/server/src/domain/jobSearch';
+import { MS_PER_HOUR } from '@/server/src/domain/time';
 import { listJobSuggestions } from '@/services/api/generated/api';
 import type { JobSuggestions } from '@/services/api/generated/api.schemas';
 import { useSession } from '../session/useSession';
 import { useRecordList } from '../sync/useRecords';
-
-const STALE_TIME_MS = 3_600_000;
 
 /** Returns the customers and products of the phone's jobs, then those of older jobs once online. */
 export function useJobSuggestions(): JobSuggestions {
@@ -15,7 +14,7 @@ export function useJobSuggestions(): JobSuggestions {
   const { data } = useQuery({
     queryKey: ['jobSuggestions'],
     queryFn: () => listJobSuggestions(api),
-    staleTime: STALE_TIME_MS,
+    staleTime: MS_PER_HOUR,
     gcTime: Infinity,
   });
 

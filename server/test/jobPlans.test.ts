@@ -47,6 +47,13 @@ describe('plan rules', () => {
     });
   });
 
+  test('unassigns a loaded job', async ({ allocator, driver, company, shift }) => {
+    const job = await createJob(allocator, company);
+    await advanceJob(driver, job, shift, 'load');
+    const { body } = await editJob(allocator, job, { driverId: null });
+    expect(body.records.jobs).toMatchObject([{ driverId: null, status: 'loaded' }]);
+  });
+
   test('keeps the driver of a completed job', async ({ allocator, driver, company, shift }) => {
     const job = await createJob(allocator, company);
     await advanceJob(driver, job, shift, 'complete');

@@ -81,6 +81,7 @@ describe('GET /jobs', () => {
       { status: 'completed' },
       { status: 'cancelled' },
       { status: 'loaded', withdrawnAt: loadedJob.updatedAt },
+      { status: 'loaded', driverId: null },
     ]) {
       const { id } = await createJob(allocator, company, { serviceDate });
       await server.db
@@ -89,9 +90,9 @@ describe('GET /jobs', () => {
         .where(matchRecord(jobs, company.id, id));
     }
     const expectedNumbers = {
-      unassigned: [1002],
+      unassigned: [1002, 1007],
       planned: [1002, 1003],
-      in_progress: [1001],
+      in_progress: [1001, 1007],
       completed: [1004],
       cancelled: [1005, 1006],
     };

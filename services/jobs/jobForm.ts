@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { NUMBER_ERROR_MESSAGES } from '@/constants/errorMessages';
 import { canSetDriver, isWindowValid, pickJobPlan } from '@/server/src/domain/jobPlans';
-import { isJobUnfinished } from '@/server/src/domain/jobs';
 import { MAX_QUANTITY } from '@/server/src/domain/limits';
 import { parseTypedNumber } from '@/server/src/domain/numberParsing';
 import type { Job, JobPlan, LoadLine, TypedLocation } from '@/services/api/generated/api.schemas';
@@ -113,13 +112,6 @@ function findQuantityError({ plannedQty, unit }: LoadLineValues): string | false
   return result.value > MAX_QUANTITY && `Enter at most ${formatNumber(MAX_QUANTITY)}`;
 }
 
-function findDriverError(job: Job | undefined, driverId: string | null): string | false {
-  if (!job || canSetDriver(job, driverId)) return false;
-  return isJobUnfinished(job)
-    ? 'This job has started, so it needs a driver'
-    : "This job is finished, so its driver can't change";
-}
-
 /** Returns the message, or false, for each field path. */
 function findFieldErrors(
   values: JobForm,
@@ -130,7 +122,10 @@ function findFieldErrors(
     customer: values.customer.trim() === '' && 'Enter the customer',
     originId: requiresStops && !values.originId && 'Choose where you pick up',
     destinationId: requiresStops && !values.destinationId && 'Choose where you drop',
-    driverId: findDriverError(job, values.driverId),
+    driverId:
+      job !== undefined &&
+      !canSetDriver(job, values.driverId) &&
+      "This job is finished, so its driver can't change",
     windowEnd:
       !isWindowValid(convertWindowToInstants(values, timeZone)) && 'Must be after the start',
   };

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { MS_PER_HOUR } from '@/server/src/domain/time';
 import {
   advanceJob,
   buildProof,
@@ -119,7 +120,7 @@ test('Same again queues one item that copies the plan and no capture', async () 
 
 test('Same again creates no job during a fatigue block', async () => {
   const { company, allocator, driver } = await setUpCompany();
-  const startAt = new Date(Date.now() - 13 * 3_600_000).toISOString();
+  const startAt = new Date(Date.now() - 13 * MS_PER_HOUR).toISOString();
   const shift = await startShift(driver, company, { startAt });
   const job = await createJob(allocator, company);
   await advanceJob(driver, job, shift, 'complete');

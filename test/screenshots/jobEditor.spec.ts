@@ -1,5 +1,11 @@
 import { expect } from '@playwright/test';
-import { advanceJob, createJob, editJob, startShift } from '@/server/test/support/apiActions';
+import {
+  advanceJob,
+  createJob,
+  editJob,
+  getJob,
+  startShift,
+} from '@/server/test/support/apiActions';
 import { test } from '../support/browser/demoFixtures';
 
 const SEARCH_LABEL = 'Job, docket, customer, rego, driver';
@@ -69,6 +75,15 @@ test('an empty, loading and failed list, then an edit conflict', async ({
   await expect(phone.page.getByText('This job has changed')).toBeInViewport();
   await expect(phone.page.getByText('This job has changed')).not.toBeInViewport();
   await phone.captureScreen('job-edit-conflict');
+
+  await phone.setOffline(true);
+  await phone.tap('Save changes');
+  await editJob(allocator, await getJob(allocator, job), { customer: 'Metro Paving' });
+  await phone.setOffline(false);
+  for (const name of [/1 record not accepted/, 'Fix']) await phone.tap(name);
+  await expect(phone.getText('Not saved yet')).toBeVisible();
+  await expect(phone.page.getByText('This job has changed')).not.toBeInViewport();
+  await phone.captureScreen('job-edit-refused');
 });
 
 test('Add load and Repeat last job', async ({ openPhone, company, server }) => {

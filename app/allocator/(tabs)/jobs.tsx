@@ -19,6 +19,7 @@ import { useJobSearch } from '@/hooks/jobs/useJobSearch';
 import { useToday } from '@/hooks/useClock';
 import type { JobStatusFilter } from '@/server/src/domain/jobSearch';
 import type { DateRange } from '@/utils/dateRange';
+import { openNewJob } from '@/utils/runNavigation';
 
 const STATUS_OPTIONS: { value: JobStatusFilter | undefined; label: string }[] = [
   { value: undefined, label: 'All' },
@@ -29,11 +30,7 @@ const STATUS_OPTIONS: { value: JobStatusFilter | undefined; label: string }[] = 
   { value: 'cancelled', label: 'Cancelled' },
 ];
 
-function openJobEditor(): void {
-  router.push('/allocator/jobs/create');
-}
-
-function NoJobs({ isFiltered }: { isFiltered: boolean }): ReactNode {
+function NoJobs({ isFiltered, onAdd }: { isFiltered: boolean; onAdd: () => void }): ReactNode {
   return (
     <FirstSyncState>
       {isFiltered ? (
@@ -47,7 +44,7 @@ function NoJobs({ isFiltered }: { isFiltered: boolean }): ReactNode {
           icon="cube-outline"
           title="No jobs on these dates"
           message="Add one, or choose other dates."
-          action={{ label: 'Add a job', icon: 'add', onPress: openJobEditor }}
+          action={{ label: 'Add a job', icon: 'add', onPress: onAdd }}
         />
       )}
     </FirstSyncState>
@@ -66,6 +63,7 @@ export default function JobsRoute(): ReactNode {
     status,
   });
   const isIncomplete = !isOffline && (isLoading || Boolean(error));
+  const openJobEditor = (): void => openNewJob(null, range.from > today ? range.from : today);
 
   return (
     <Screen
@@ -107,7 +105,9 @@ export default function JobsRoute(): ReactNode {
         ListFooterComponent={
           <Column style={jobs.length > 0 && styles.footer}>
             {isIncomplete && <LoadingState error={error} onRetry={retry} />}
-            {!isIncomplete && jobs.length === 0 && <NoJobs isFiltered={Boolean(query || status)} />}
+            {!isIncomplete && jobs.length === 0 && (
+              <NoJobs isFiltered={Boolean(query || status)} onAdd={openJobEditor} />
+            )}
           </Column>
         }
       />

@@ -56,11 +56,10 @@ export function findPlanViolation(
     : null;
 }
 
-/** A finished job keeps its driver, and a started one can only move to another driver. */
+/** A finished job keeps its driver. Any other job can move to another driver, or to none. */
 export function canSetDriver(
   job: { driverId: string | null; status: JobStatus; withdrawnAt: string | null },
   driverId: string | null,
 ): boolean {
-  if (driverId === job.driverId) return true;
-  return isJobUnfinished(job) && (driverId !== null || job.status === 'planned');
+  return driverId === job.driverId || isJobUnfinished(job);
 }

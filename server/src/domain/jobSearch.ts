@@ -1,5 +1,6 @@
 import type { JobCaptures } from './captures.ts';
-import { isJobInProgress, type JobStatus } from './jobs.ts';
+import { compareStrings } from './comparators.ts';
+import { isJobInProgress, isJobUnfinished, type JobStatus } from './jobs.ts';
 import { isValidDocketNo, normaliseDocketNo } from './proofs.ts';
 
 export const JOB_STATUS_FILTERS = [
@@ -32,7 +33,7 @@ interface SearchedJob extends JobCaptures, JobSortKey {
 }
 
 const STATUS_PREDICATES: Record<JobStatusFilter, (job: SearchedJob) => boolean> = {
-  unassigned: (job) => job.status === 'planned' && !job.withdrawnAt && !job.driverId,
+  unassigned: (job) => isJobUnfinished(job) && !job.driverId,
   planned: (job) => job.status === 'planned' && !job.withdrawnAt,
   in_progress: isJobInProgress,
   completed: (job) => job.status === 'completed',
@@ -86,5 +87,5 @@ export function matchesJobSearch(
 /** Latest day first, then highest job number. A job that has no number yet leads its day. */
 export function compareNewestFirst(first: JobSortKey, second: JobSortKey): number {
   const getRank = (job: JobSortKey): number => job.jobNumber ?? Number.MAX_SAFE_INTEGER;
-  return second.serviceDate.localeCompare(first.serviceDate) || getRank(second) - getRank(first);
+  return compareStrings(second.serviceDate, first.serviceDate) || getRank(second) - getRank(first);
 }

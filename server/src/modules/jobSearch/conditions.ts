@@ -21,7 +21,7 @@ import {
 import type { ReadScope } from '../sync/selection.ts';
 
 export const STATUS_CONDITIONS: Record<JobStatusFilter, SQL> = {
-  unassigned: sql`(${unfinishedJobCondition} and ${jobs.status} = 'planned' and ${jobs.driverId} is null)`,
+  unassigned: sql`(${unfinishedJobCondition} and ${jobs.driverId} is null)`,
   planned: sql`(${unfinishedJobCondition} and ${jobs.status} = 'planned')`,
   in_progress: sql`(${unfinishedJobCondition} and ${jobs.status} <> 'planned')`,
   completed: sql`${jobs.status} = 'completed'`,

@@ -55,7 +55,7 @@ export async function saveJob(mutation: Mutation, jobId: string, edit: JobEdit):
     throw new ApiError('version_conflict', message, { job });
   }
   if (!canSetDriver(job, edit.plan.driverId)) {
-    const message = `driverId cannot become ${edit.plan.driverId} on a started or finished job`;
+    const message = `driverId cannot become ${edit.plan.driverId} on a finished job`;
     throw new ApiError('invalid_job_state', message, { field: 'driverId' });
   }
   await assertValidPlan(mutation, edit.plan);
