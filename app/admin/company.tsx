@@ -6,11 +6,11 @@ import { TimeZoneField } from '@/components/admin/company/TimeZoneField';
 import { RequirementsFields } from '@/components/jobEditor/RequirementsFields';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useAdminForm } from '@/hooks/admin/useAdminForm';
 import { useCompany } from '@/hooks/session/useAccount';
 import { companyFormSchema, convertCompanyToForm } from '@/services/admin/companyForm';
 import { findFirstInvalidIndex } from '@/utils/formErrors';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 
 export default function CompanySettingsRoute(): ReactNode {
   const company = useCompany();

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LinkCard } from '@/components/ui/LinkCard';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { REFERENCE_LABELS } from '@/constants/adminLabels';
 import { useCurrentUser } from '@/hooks/session/useAccount';
 import { REFERENCE_TYPES, type ReferenceType } from '@/server/src/domain/referenceData';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 
 const LINK_DETAILS: Record<ReferenceType, string> = {
   vehicles: 'Mass limits, axle groups and faults',

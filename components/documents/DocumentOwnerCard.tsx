@@ -6,9 +6,9 @@ import { SelectField } from '@/components/ui/SelectField';
 import { DOCUMENT_OWNER_LABELS, DOCUMENT_OWNER_OPTIONS } from '@/constants/documentLabels';
 import type { DocumentForm } from '@/hooks/documents/useDocumentForm';
 import { useRecords } from '@/hooks/sync/useRecords';
+import { compareNames } from '@/server/src/domain/comparators';
 import type { DocumentOwnerType } from '@/services/api/generated/api.schemas';
 import { getDocumentOwnerName, listDocumentOwnerIds } from '@/services/documents/documentOwners';
-import { compareNames } from '@/server/src/domain/comparators';
 
 export function DocumentOwnerCard({ control }: { control: Control<DocumentForm> }): ReactNode {
   const {

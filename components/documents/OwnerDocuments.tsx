@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { useJobQuery } from '@/hooks/jobs/useJobQuery';
 import { useCurrentUser } from '@/hooks/session/useAccount';
@@ -9,7 +10,6 @@ import { useRecords } from '@/hooks/sync/useRecords';
 import type { Document } from '@/services/api/generated/api.schemas';
 import { listOwnerDocuments } from '@/services/documents/documentSelectors';
 import { DocumentCards } from './DocumentCards';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 
 type DocumentOwner = Pick<Document, 'ownerType' | 'ownerId'>;
 

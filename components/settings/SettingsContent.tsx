@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { SignOutButton } from '@/components/auth/SignOutButton';
 import { PinSettingsCard } from '@/components/pin/PinSettingsCard';
 import { LinkCard } from '@/components/ui/LinkCard';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ProfileCard } from '@/components/users/ProfileCard';
 import { useCurrentUser } from '@/hooks/session/useAccount';
 import { useServices } from '@/hooks/useRuntime';
 import { PreferencesCard } from './PreferencesCard';
 import { SyncStatusCard } from './SyncStatusCard';
 import { VersionText } from './VersionText';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 
 function DriverWorkLinks(): ReactNode {
   return (

@@ -8,8 +8,8 @@ import { ItemRow } from '@/components/ui/ItemRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { MAX_EMAIL_LENGTH, USER_ROLES, type UserRole } from '@/server/src/domain/accounts';
 import type { UserProfile } from '@/services/api/generated/api.schemas';
-import { formatRole } from '@/utils/userFormat';
 import { buildNextFieldProps } from '@/utils/formFocus';
+import { formatRole } from '@/utils/userFormat';
 
 type UserForm = UseFormReturn<UserProfile>;
 

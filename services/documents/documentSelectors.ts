@@ -1,9 +1,9 @@
+import { compareNames } from '@/server/src/domain/comparators';
 import { isJobUnfinished } from '@/server/src/domain/jobs';
 import { compareRunOrder } from '@/server/src/domain/runs';
 import type { Document, DocumentOwnerType, Job } from '@/services/api/generated/api.schemas';
 import type { Records } from '@/services/sync/records';
 import { findOpenShift } from '@/services/sync/selectors';
-import { compareNames } from '@/server/src/domain/comparators';
 
 function compareTitles(first: Document, second: Document): number {
   return compareNames(first.title, second.title);

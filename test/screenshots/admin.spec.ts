@@ -14,6 +14,12 @@ async function tapEach(phone, names) {
   for (const name of names) await phone.tap(name);
 }
 
+async function openRefusedSave(phone) {
+  await tapEach(phone, [/not accepted/, 'Fix']);
+  // A dismissed toast stays mounted above the viewport.
+  await expect(phone.getText(/^Not accepted:/)).not.toBeInViewport();
+}
+
 async function chooseFile(phone, content) {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.tap(/^Choose (a CSV|another) file/);
@@ -36,6 +42,7 @@ test('vehicles', async ({ openPhone, getDemoUser }) => {
   await phone.fill('Rego', 'xq 41 tr');
   await phone.fill('General limit (GML)', '42.5');
   await phone.tap('Save vehicle');
+  await phone.getText('Rego').scrollIntoViewIfNeeded();
   await phone.captureScreen('admin-vehicle-errors');
 });
 
@@ -45,7 +52,9 @@ test('checklists and company settings', async ({ openPhone, getDemoUser }) => {
   await phone.captureScreen('admin-checklists');
   await phone.tap(/^Pre-start/);
   await phone.captureScreen('admin-checklist');
-  await tapEach(phone, ['Edit', /odometer/]);
+  await phone.tap(/oil, fuel or coolant/);
+  await expect(phone.page.getByLabel('Question', { exact: true })).toBeFocused();
+  await phone.tap(/odometer/);
   await phone.captureScreen('admin-checklist-item');
   await tapEach(phone, [
     'Back',
@@ -110,8 +119,23 @@ test('a refused save', async ({ openPhone, company, server }) => {
     values,
   });
   await phone.setOffline(false);
-  await tapEach(phone, [/not accepted/, 'Fix']);
+  await openRefusedSave(phone);
   await phone.captureScreen('admin-location-refused');
+});
+
+test('a conflicting edit', async ({ openPhone, company, server }) => {
+  const phone = await openPhone(company.admin);
+  await tapEach(phone, [/^Vehicles/, /^XQ41TR/, 'Edit']);
+  await phone.fill('Tare', '16000');
+  await server.postFixture('/records', {
+    companyId: company.id,
+    entityType: 'vehicles',
+    id: company.vehicle.id,
+    values: { tareKg: 17_000 },
+  });
+  await phone.tap('Save vehicle');
+  await openRefusedSave(phone);
+  await phone.captureScreen('admin-vehicle-conflict');
 });
 
 test('CSV import', async ({ openPhone, company }) => {

@@ -11,10 +11,10 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { UserCard } from '@/components/users/UserCard';
 import { useRecordList } from '@/hooks/sync/useRecords';
+import { compareNames } from '@/server/src/domain/comparators';
 import type { User } from '@/services/api/generated/api.schemas';
 import { matchesSearch } from '@/utils/search';
 import { formatRole } from '@/utils/userFormat';
-import { compareNames } from '@/server/src/domain/comparators';
 
 const FILTER_OPTIONS = [
   { value: 'current', label: 'Current' },

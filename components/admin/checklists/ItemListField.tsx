@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import type { ChecklistType } from '@/server/src/domain/checklists';
 import { MAX_CHECKLIST_ITEMS } from '@/server/src/domain/limits';
@@ -10,7 +11,6 @@ import { createItemForm } from '@/services/admin/templateForm';
 import { formatCount } from '@/utils/textFormat';
 import { ItemCard } from './ItemCard';
 import type { TemplateControl } from './ItemFields';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 
 interface ItemListFieldProps {
   control: TemplateControl;

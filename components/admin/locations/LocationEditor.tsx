@@ -5,8 +5,8 @@ import { ItemRow } from '@/components/ui/ItemRow';
 import { useReferenceForm } from '@/hooks/admin/useReferenceForm';
 import { MAX_FENCE_RADIUS_M, MIN_FENCE_RADIUS_M } from '@/server/src/domain/limits';
 import { LOCATION_FORM } from '@/services/admin/locationForm';
-import { formatNumber } from '@/utils/textFormat';
 import { buildNextFieldProps } from '@/utils/formFocus';
+import { formatNumber } from '@/utils/textFormat';
 import { AdminFormScreen } from '../AdminFormScreen';
 import { CoordinatesField } from './CoordinatesField';
 
