@@ -4,14 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import type { IconName } from '@/constants/icons';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { registerToastHost, toastStore, type ToastTone } from '@/utils/toast';
 import { Banner } from './Banner';
 
 function createToastRenderer(tone: ToastTone, icon: IconName): ToastConfig[string] {
   return function renderToast({ text1, text2, hide }) {
     return (
-      // The toast covers the header's buttons, so a tap dismisses it.
       <Pressable accessible={false} tabIndex={-1} onPress={() => hide()} style={styles.toast}>
         <Banner tone={tone} icon={icon} title={text1 ?? ''} message={text2} />
       </Pressable>
@@ -41,7 +40,8 @@ function ActiveToast(): ReactNode {
     });
   }, [toast]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  // Below the header, so that Back stays reachable.
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + sizes.mainAction + spacing.md} />;
 }
 
 /**

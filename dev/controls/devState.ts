@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 /** The conditions that the dev panel and the tests simulate. */
-export interface DevState {
+interface DevState {
   isOffline: boolean;
   clockOffsetMs: number;
   isCameraDenied: boolean;

@@ -20,6 +20,7 @@ CREATE TABLE "account_links" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"issuer_id" uuid,
 	"expires_at" timestamp with time zone NOT NULL,
 	"used_at" timestamp with time zone
 );
@@ -160,6 +161,7 @@ CREATE TABLE "jobs" (
 	"version" integer DEFAULT 1 NOT NULL,
 	"seen_version" integer DEFAULT 0 NOT NULL,
 	"changed_fields" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"invoice_totals" jsonb,
 	"completed_at" timestamp with time zone,
 	"cancelled_at" timestamp with time zone,
 	"withdrawn_at" timestamp with time zone,

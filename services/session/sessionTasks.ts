@@ -4,6 +4,7 @@ import type { Session } from './session';
 import { startPushDelivery } from '@/services/push/pushDelivery';
 import { startDocumentPrefetch } from '@/services/documents/documentFiles';
 import { startFatigueWarnings } from '@/services/fatigue/fatigueWarnings';
+import { startCaptureDraftCleanup } from '@/services/jobs/captureSteps';
 
 /** Starts the work that runs outside React for as long as a user is signed in. */
 export function startSessionTasks(session: Session): void {
@@ -12,4 +13,5 @@ export function startSessionTasks(session: Session): void {
   startPushDelivery(session);
   startDocumentPrefetch(session);
   startFatigueWarnings(session);
+  startCaptureDraftCleanup(session);
 }
