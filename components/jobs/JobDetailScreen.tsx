@@ -31,8 +31,8 @@ export function JobDetailScreen({ job, shift }: DriverJobProps): ReactNode {
 
   const stepActions = (
     <Row>
-      <NavigateButton job={job} flex={2} />
-      <StepButton flex={3} job={job} shift={shift} />
+      <NavigateButton job={job} flex={1} />
+      <StepButton flex={1} job={job} shift={shift} />
     </Row>
   );
   const receiptButton = job.status === 'completed' && (

@@ -8,6 +8,7 @@ import { useSession } from '@/hooks/session/useSession';
 import { useRecord, useRecords } from '@/hooks/sync/useRecords';
 import { useToday } from '@/hooks/useClock';
 import { useSaveAction } from '@/hooks/useSaveAction';
+import { MS_PER_HOUR } from '@/server/src/domain/time';
 import type { Shift } from '@/services/api/generated/api.schemas';
 import { selectFatigueEvents } from '@/services/fatigue/fatigueRecords';
 import type { Records } from '@/services/sync/records';
@@ -30,7 +31,10 @@ function CloseShiftSheet({ shift, onClose }: { shift: Shift; onClose: () => void
   const driver = useRecord('users', shift.driverId);
   const lastActivityAt = useRecords((records) => findLastActivityAt(records, shift));
   const lastActivityTime = formatTimeAndDay(lastActivityAt, useTimeZone(), useToday());
-  const [isBackdated, setIsBackdated] = useState(false);
+  // After an hour without activity the shift was probably forgotten, so the gap is not work.
+  const [isBackdated, setIsBackdated] = useState(
+    () => services.clock.now().getTime() - Date.parse(lastActivityAt) > MS_PER_HOUR,
+  );
 
   const closeShift = useSaveAction(async () => {
     const endAt = isBackdated ? lastActivityAt : services.clock.now().toISOString();

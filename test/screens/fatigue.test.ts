@@ -154,21 +154,21 @@ test('the fatigue checklist follows a passed pre-start', async () => {
   );
 });
 
-test('an allocator closes a forgotten shift at its last activity', async () => {
+test('an allocator closes a forgotten shift at its last activity by default', async () => {
   const { company, driver, shift } = await setUpWorkedShift(20);
   const app = await launchApp(company.allocator, { url: `/allocator/runs/${company.driver.id}` });
   await app.tap('Close shift');
-  await app.tap(/^Last activity/);
   await app.tap('Close the shift');
   await screen.findByText('Shift closed');
   await waitUntilSynced(app.session);
   expect((await getWorkingSet(driver)).shifts).toMatchObject([{ endAt: shift.startAt }]);
 });
 
-test('an allocator closes a shift at the current time by default', async () => {
+test('an allocator closes a shift at the current time', async () => {
   const { company, driver, getShiftInstant } = await setUpWorkedShift(20);
   const app = await launchApp(company.allocator, { url: `/allocator/runs/${company.driver.id}` });
   await app.tap('Close shift');
+  await app.tap('Now');
   await app.tap('Close the shift');
   await screen.findByText('Shift closed');
   await waitUntilSynced(app.session);
