@@ -1,13 +1,13 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { NotificationRouter } from '@/components/messages/NotificationRouter';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useAccessLevel } from '@/hooks/session/useAccessLevel';
 import { useSessionState } from '@/hooks/session/useSession';
 import { useRuntime } from '@/hooks/useRuntime';
-import { NotificationRouter } from '@/components/messages/NotificationRouter';
 
 export { ErrorBoundary } from '@/components/navigation/ErrorBoundary';
 

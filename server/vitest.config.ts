@@ -1,11 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
 /** With TEST_S3_ENDPOINT set, the tests that store files run a second time against that store. */
-const { TEST_S3_ENDPOINT, TEST_S3_BUCKET = 'tareline-test' } = process.env;
+const s3Endpoint = process.env.TEST_S3_ENDPOINT;
 const s3Project = {
   name: 's3',
-  include: TEST_S3_ENDPOINT ? ['test/media.test.ts', 'test/operations/pruning.test.ts'] : [],
-  env: { S3_ENDPOINT: TEST_S3_ENDPOINT, S3_BUCKET: TEST_S3_BUCKET },
+  include: s3Endpoint ? ['test/media.test.ts', 'test/operations/pruning.test.ts'] : [],
+  env: { S3_ENDPOINT: s3Endpoint, S3_BUCKET: 'tareline-test' },
 };
 
 // The empty S3_BUCKET keeps the tests away from a store that server/.env names.

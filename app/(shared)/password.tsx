@@ -12,10 +12,10 @@ import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/hooks/session/useSession';
 import { describeError, hasErrorCode } from '@/services/api/errors';
 import { changePassword } from '@/services/api/generated/api';
+import { buildNextFieldProps } from '@/utils/formFocus';
 import { goBack } from '@/utils/navigation';
 import { newPasswordSchema } from '@/utils/passwordSchema';
 import { showToast } from '@/utils/toast';
-import { buildNextFieldProps } from '@/utils/formFocus';
 
 const passwordChangeSchema = z.object({
   currentPassword: z.string().min(1, 'Enter your current password'),

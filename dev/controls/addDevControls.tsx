@@ -1,15 +1,15 @@
 import type { AppServices } from '@/services/device/appServices';
 import { ClockControls } from '../panel/ClockControls';
-import { DevPanel } from '../panel/DevPanel';
 import { DeviceControls } from '../panel/DeviceControls';
+import { DevPanel } from '../panel/DevPanel';
 import { LocationControls } from '../panel/LocationControls';
+import { PushControls } from '../panel/PushControls';
 import { SpeechLog } from '../panel/SpeechLog';
+import { createScriptedPushGateway, mergePushGateways } from '../push/scriptedPushGateway';
 import { TestLogins } from '../TestLogins';
 import { createDevStore } from './devState';
 import { createLocationSimulator } from './locationSimulator';
 import { createSwitchableNetwork } from './switchableNetwork';
-import { createScriptedPushGateway, mergePushGateways } from '../push/scriptedPushGateway';
-import { PushControls } from '../panel/PushControls';
 
 /** Puts `services` under the dev panel's control, and adds the panel and the test logins. */
 export function addDevControls(services: AppServices): AppServices {

@@ -1,8 +1,8 @@
 import { loadEnvironment, parseConfig } from './config.ts';
 import { createDependencies } from './dependencies.ts';
 import { assertDatabaseMigrated, assertDatabaseReachable, runEntryPoint } from './entryPoint.ts';
-import { startServer } from './server.ts';
 import { startPruning } from './modules/maintenance/pruning.ts';
+import { startServer } from './server.ts';
 
 await runEntryPoint(async () => {
   const dependencies = await createDependencies(parseConfig(loadEnvironment()));

@@ -1,15 +1,15 @@
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 import { serve } from '@hono/node-server';
 import { WebSocketServer } from 'ws';
 import { createApp } from './app.ts';
+import { StartupError } from './config.ts';
 import type { Dependencies } from './dependencies.ts';
 import { MAX_CLIENT_FRAME_BYTES } from './domain/limits.ts';
 import { listenForChanges } from './modules/live/changeNotifications.ts';
 import { LiveHub } from './modules/live/hub.ts';
 import { createLiveRoutes } from './modules/live/routes.ts';
-import { StartupError } from './config.ts';
-import type { Server } from 'node:http';
 
 /** Longer than the app's position interval and a proxy's idle timeout, so connections are reused. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;

@@ -10,12 +10,12 @@ import { loadOutbox, type Outbox } from '@/services/sync/outbox';
 import { loadRecordCache, type RecordCache } from '@/services/sync/recordCache';
 import { createRecordStorage } from '@/services/sync/recordStorage';
 import { startSyncEngine } from '@/services/sync/syncEngine';
+import { startTracker, type Tracker } from '@/services/tracking/tracker';
 import { createAccountStore, type AccountStore } from '@/store/accountStore';
+import { createOpenThreadStore, type OpenThreadStore } from '@/store/openThreadStore';
 import { createPositionsStore, type PositionsStore } from '@/store/positionsStore';
 import { createSyncStatusStore, type SyncStatusStore } from '@/store/syncStatusStore';
 import { saveTokens, type SignIn } from './storedSignIn';
-import { createOpenThreadStore, type OpenThreadStore } from '@/store/openThreadStore';
-import { startTracker, type Tracker } from '@/services/tracking/tracker';
 
 /** Everything that belongs to one signed-in user. */
 export interface Session {

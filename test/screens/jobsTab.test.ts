@@ -49,3 +49,16 @@ test('searches the jobs on the phone when offline, and says so', async () => {
   await waitFor(() => expect(screen.queryByText(/J-1001/)).not.toBeOnTheScreen());
   expect(screen.getByText(/J-1002/)).toBeOnTheScreen();
 });
+
+test('adds a job on the future day that is shown', async () => {
+  const { company } = await setUpJob();
+  const app = await launchApp(company.allocator, { url });
+  await app.tap('Dates: Today');
+  await app.tap(/^From/);
+  await app.fill('Choose a date', '2090-06-12');
+  await app.tap('Close');
+
+  await app.tap('Add a job');
+
+  expect(await screen.findByLabelText('Day: Mon 12 Jun 2090')).toBeOnTheScreen();
+});

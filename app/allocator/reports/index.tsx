@@ -3,9 +3,9 @@ import { Fragment, type ReactNode } from 'react';
 import { StackHeader } from '@/components/ui/Headers';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { REPORT_LABELS } from '@/constants/reportLabels';
 import type { ReportName } from '@/server/src/domain/reports';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 
 const SECTIONS: Record<string, ReportName[]> = {
   Billing: ['loads', 'waits'],

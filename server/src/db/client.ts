@@ -1,10 +1,10 @@
 import { fileURLToPath } from 'node:url';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import * as schema from './schema/index.ts';
-import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 /** A connection pool or an open transaction. */
 export type Database = NodePgDatabase<typeof schema>;

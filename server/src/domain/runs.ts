@@ -1,5 +1,5 @@
-import { isJobInProgress, isJobUnfinished, type JobStatus } from './jobs.ts';
 import { compareStrings } from './comparators.ts';
+import { isJobInProgress, isJobUnfinished, type JobStatus } from './jobs.ts';
 
 interface RunJob {
   id: string;

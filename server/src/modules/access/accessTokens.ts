@@ -1,9 +1,9 @@
 import { createSecretKey, randomUUID } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
-import type { Clock } from '../../dependencies.ts';
-import { ApiError } from '../../http/errors.ts';
 import { LRUCache } from 'lru-cache';
+import type { Clock } from '../../dependencies.ts';
 import { MS_PER_MINUTE } from '../../domain/time.ts';
+import { ApiError } from '../../http/errors.ts';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MS_PER_MINUTE;
 const MAX_CACHED_TOKENS = 10_000;

@@ -1,10 +1,10 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { defineBatchedQuery } from '../../db/batchedQuery.ts';
+import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import { companies, sessions, users } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { LicenceStatus, UserRole } from '../../domain/accounts.ts';
 import { ApiError } from '../../http/errors.ts';
-import { definePreparedQuery } from '../../db/preparedQuery.ts';
-import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 
 export interface Caller {
   sessionId: string;

@@ -9,10 +9,10 @@ import {
   formatVariance,
 } from '../../domain/quantities.ts';
 import { raiseAlert, type NewAlert } from '../alerts/service.ts';
+import { findDuplicateDocketAlert } from '../corrections/dockets.ts';
 import type { Job } from '../jobs/schemas.ts';
 import type { Mutation } from '../sync/mutation.ts';
 import type { JobStep } from './schemas.ts';
-import { findDuplicateDocketAlert } from '../corrections/dockets.ts';
 
 interface ReceivedStep {
   /** The job before the step was applied. */

@@ -6,13 +6,13 @@ import {
   getNextStepKind,
   getStepStop,
 } from '../../domain/jobSteps.ts';
+import { findLatestMassRecord } from '../../domain/mass.ts';
 import { findMissingCaptures } from '../../domain/stepRequirements.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Job } from '../jobs/schemas.ts';
 import { loadChecklistTemplates } from '../referenceData/records.ts';
 import type { ReadScope } from '../sync/selection.ts';
 import type { JobStep, JobStepInput } from './schemas.ts';
-import { findLatestMassRecord } from '../../domain/mass.ts';
 
 /** Refuses a step that skips a status, or that repeats the driver's own on the current version. */
 export function assertStepInOrder(job: Job, input: JobStepInput, driverId: string): void {

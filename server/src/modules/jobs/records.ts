@@ -3,6 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/client.ts';
 import { getRecordColumns } from '../../db/companyRecords.ts';
 import { selectJsonRows } from '../../db/jsonRows.ts';
+import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import {
   companies,
   corrections,
@@ -13,7 +14,6 @@ import {
   unfinishedJobCondition,
   waitEvents,
 } from '../../db/schema/index.ts';
-import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import {
   matchRecentDays,
   restrictDriver,

@@ -12,8 +12,8 @@ import {
 import { calculateInvoiceTotals } from '../../domain/reports.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Mutation } from '../sync/mutation.ts';
-import type { Job } from './schemas.ts';
 import { closeJobWaits } from '../waits/service.ts';
+import type { Job } from './schemas.ts';
 
 const FIRST_JOB_NUMBER = 1001;
 

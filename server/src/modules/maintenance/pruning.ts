@@ -11,9 +11,9 @@ import {
   syncCounters,
 } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { MS_PER_DAY } from '../../domain/time.ts';
 import { describeError } from '../../logging.ts';
 import { buildMediaKey } from '../media/disk.ts';
-import { MS_PER_DAY } from '../../domain/time.ts';
 
 const POSITION_RETENTION_DAYS = 90;
 const UNATTACHED_MEDIA_RETENTION_DAYS = 30;

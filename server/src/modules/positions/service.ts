@@ -1,11 +1,11 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 import type { Database } from '../../db/client.ts';
+import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import { positions, users } from '../../db/schema/index.ts';
 import { isFutureDated } from '../../domain/positions.ts';
 import type { RequestScope } from '../../http/router.ts';
 import type { Position, PositionInput } from './schemas.ts';
-import { definePreparedQuery } from '../../db/preparedQuery.ts';
-import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 
 const getInsertQuery = definePreparedQuery((db) =>
   db

@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import { runTransaction, type Database, type DatabasePool } from '../../db/client.ts';
+import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import { changes, syncCounters } from '../../db/schema/index.ts';
 import type { EntityType } from '../../domain/sync.ts';
 import { notifyChanges } from '../live/changeNotifications.ts';
-import { definePreparedQuery } from '../../db/preparedQuery.ts';
 
 /** The drivers who receive a change. Allocators receive every change. */
 type Audience = (string | null)[] | 'allDrivers';

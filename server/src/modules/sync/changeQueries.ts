@@ -1,10 +1,10 @@
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import { changes, syncCounters } from '../../db/schema/index.ts';
 import type { RecordReference } from '../../domain/sync.ts';
 import type { SyncCounter } from './cursor.ts';
 import type { ReadScope } from './selection.ts';
-import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 
 export const PAGE_SIZE = 500;
 

@@ -2,8 +2,8 @@ import { and, eq, gte, inArray, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/client.ts';
 import type { CompanyRecordTable } from '../../db/companyRecords.ts';
-import type { Caller } from '../access/caller.ts';
 import { MS_PER_DAY } from '../../domain/time.ts';
+import type { Caller } from '../access/caller.ts';
 
 export interface ReadScope {
   db: Database;
