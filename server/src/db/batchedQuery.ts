@@ -2,7 +2,8 @@ import DataLoader from 'dataloader';
 import type { Database } from './client.ts';
 import { definePreparedQuery } from './preparedQuery.ts';
 
-const MAX_BATCH_SIZE = 100;
+/** Small enough that PostgreSQL works on one batch while Node handles another. */
+const MAX_BATCH_SIZE = 10;
 
 /**
  * Lets the requests of one event loop turn share one round trip. Nothing is cached or delayed.

@@ -25,6 +25,8 @@ export function createDatabasePool(databaseUrl: string, logger: Logger): Databas
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     ...CONNECTION_OPTIONS,
+    // Compiling a query with many subqueries takes far longer than running it.
+    options: '-c jit=off',
   });
   // Without these listeners, a connection that PostgreSQL closes would crash the process.
   const logConnectionError = (error: Error): void => {

@@ -1,5 +1,6 @@
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 import type { Database } from '../../db/client.ts';
 import { getRecordColumns } from '../../db/companyRecords.ts';
 import { selectJsonRows } from '../../db/jsonRows.ts';
@@ -61,22 +62,22 @@ const jobFields = {
   }),
 };
 
-/** The matching jobs of the company that the outer query selects. */
-function selectCompanyJobs(condition: SQL | undefined): { jobs: SQL<Job[]> } {
-  return {
-    jobs: selectJsonRows(jobFields, {
-      from: jobs,
-      where: and(eq(jobs.companyId, companies.id), condition),
-    }),
-  };
+function selectJobs(condition: SQL | undefined): { jobs: SQL<Job[]> } {
+  return { jobs: selectJsonRows(jobFields, { from: jobs, where: condition }) };
 }
 
 const getJobsByIdsQuery = definePreparedQuery((db) =>
   db
-    .select(selectCompanyJobs(sql`${jobs.id} = any(${sql.placeholder('ids')})`))
-    .from(companies)
-    .where(eq(companies.id, sql.placeholder('companyId')))
+    .select(
+      selectJobs(sql`${jobs.companyId} = request."companyId" and ${jobs.id} = any(request.ids)`),
+    )
+    .from(sql`json_to_recordset(${sql.placeholder('json')}) request("companyId" uuid, ids uuid[])`)
     .prepare('jobs_by_ids'),
+);
+
+const queryJobsByIds = defineBatchedQuery(
+  (db, requests: readonly { companyId: string; ids: string[] }[]) =>
+    getJobsByIdsQuery(db).execute({ json: JSON.stringify(requests) }),
 );
 
 /** Loads whole jobs, in no particular order, without checking who may see them. */
@@ -86,7 +87,7 @@ export async function queryJobs(
   condition: SQL | undefined,
 ): Promise<Job[]> {
   const rows = await db
-    .select(selectCompanyJobs(condition))
+    .select(selectJobs(and(eq(jobs.companyId, companies.id), condition)))
     .from(companies)
     .where(eq(companies.id, companyId));
   return rows.flatMap((row) => row.jobs);
@@ -95,10 +96,8 @@ export async function queryJobs(
 export async function loadJobs({ db, caller }: ReadScope, selection: Selection): Promise<Job[]> {
   const { companyId, userId } = caller;
   if ('ids' in selection) {
-    const rows = await getJobsByIdsQuery(db).execute({ companyId, ids: selection.ids });
-    return rows
-      .flatMap((row) => row.jobs)
-      .filter((job) => caller.role !== 'driver' || job.driverId === userId);
+    const result = await queryJobsByIds(db, { companyId, ids: selection.ids });
+    return result.jobs.filter((job) => caller.role !== 'driver' || job.driverId === userId);
   }
   const isCurrent = or(
     unfinishedJobCondition,

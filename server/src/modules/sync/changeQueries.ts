@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import { changes, syncCounters } from '../../db/schema/index.ts';
@@ -8,16 +8,14 @@ import type { ReadScope } from './selection.ts';
 
 export const PAGE_SIZE = 500;
 
-const { sequenceNumber, entityType, entityId } = changes;
-const changeFields = { sequenceNumber, entityType, entityId };
+type LoggedChange = RecordReference & { sequenceNumber: number };
 
-function matchChanges(audience?: SQL): SQL | undefined {
-  return and(
-    eq(changes.companyId, sql.placeholder('companyId')),
-    gt(sequenceNumber, sql.placeholder('after')),
-    lte(sequenceNumber, sql.placeholder('through')),
-    audience,
-  );
+interface ChangeRequest {
+  companyId: string;
+  /** Null for an allocator, who receives every change. */
+  driverId: string | null;
+  after: number;
+  through: number;
 }
 
 const getCountersQuery = definePreparedQuery((db) =>
@@ -33,31 +31,35 @@ const findCounter = defineBatchedQuery(async (db, companyIds: readonly string[])
   return companyIds.map((id) => counters.find((counter) => counter.companyId === id));
 });
 
-const getAllocatorChangesQuery = definePreparedQuery((db) =>
+function selectChangePage(audience: SQL): SQL {
+  return sql`(
+    select sequence_number as "sequenceNumber", entity_type as "entityType", entity_id as "entityId"
+    from ${changes}
+    where company_id = request."companyId" and ${audience}
+      and sequence_number > request.after and sequence_number <= request.through
+    order by sequence_number limit ${PAGE_SIZE})`;
+}
+
+// A union reads one small index range per audience. With OR, the planner scans the whole company.
+const requestedChanges = sql<LoggedChange[]>`to_json(array(
+  select change from (
+    ${selectChangePage(sql`request."driverId" is null`)}
+    union all ${selectChangePage(sql`driver_id = request."driverId"`)}
+    union all ${selectChangePage(sql`is_broadcast and request."driverId" is not null`)}
+  ) change order by "sequenceNumber" limit ${PAGE_SIZE}))`;
+
+const getChangesQuery = definePreparedQuery((db) =>
   db
-    .select(changeFields)
-    .from(changes)
-    .where(matchChanges())
-    .orderBy(sequenceNumber)
-    .limit(PAGE_SIZE)
-    .prepare('allocator_changes'),
+    .select({ changes: requestedChanges })
+    .from(
+      sql`json_to_recordset(${sql.placeholder('json')})
+          request("companyId" uuid, "driverId" uuid, after bigint, through bigint)`,
+    )
+    .prepare('changes'),
 );
 
-// A union reads two small index ranges. With OR, the planner scans the whole company's changes.
-const getDriverChangesQuery = definePreparedQuery((db) =>
-  db
-    .select(changeFields)
-    .from(changes)
-    .where(matchChanges(eq(changes.driverId, sql.placeholder('userId'))))
-    .unionAll(
-      db
-        .select(changeFields)
-        .from(changes)
-        .where(matchChanges(sql`${changes.isBroadcast}`)),
-    )
-    .orderBy(sql`sequence_number`)
-    .limit(PAGE_SIZE)
-    .prepare('driver_changes'),
+const queryChanges = defineBatchedQuery((db, requests: readonly ChangeRequest[]) =>
+  getChangesQuery(db).execute({ json: JSON.stringify(requests) }),
 );
 
 export async function readSyncCounter({
@@ -74,13 +76,9 @@ export async function readChanges(
   { db, caller }: ReadScope,
   after: number,
   through: number,
-): Promise<(RecordReference & { sequenceNumber: number })[]> {
+): Promise<LoggedChange[]> {
   if (after === through) return [];
-  const getQuery = caller.role === 'driver' ? getDriverChangesQuery : getAllocatorChangesQuery;
-  return getQuery(db).execute({
-    companyId: caller.companyId,
-    userId: caller.userId,
-    after,
-    through,
-  });
+  const driverId = caller.role === 'driver' ? caller.userId : null;
+  const result = await queryChanges(db, { companyId: caller.companyId, driverId, after, through });
+  return result.changes;
 }
