@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const sharedConfig = {
@@ -36,6 +37,8 @@ const sharedConfig = {
 module.exports = {
   globalSetup: '<rootDir>/test/support/jestGlobalSetup.ts',
   globalTeardown: '<rootDir>/test/support/jestGlobalTeardown.ts',
+  // With two cores, the default would run every file in one process that keeps growing.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
   projects: [
     {

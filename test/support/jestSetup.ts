@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import { timeoutManager } from '@tanstack/react-query';
 import { runCleanups } from './cleanups';
 
 Object.assign(globalThis, globalThis.nodeGlobals);
@@ -21,6 +22,14 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+
+// A query that settles after its session has closed starts a 5-minute garbage collection timer.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const consoleMessages = [];
 
