@@ -3,7 +3,7 @@ import { Badge } from '@/components/ui/Badge';
 import { TabHeader } from '@/components/ui/Headers';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useToday } from '@/hooks/useClock';
-import { sumDeliveredTonnes } from '@/server/src/domain/captures';
+import { sumDeliveredTonnes } from '@/server/src/domain/reports';
 import { countRunJobs, type Board } from '@/services/board/board';
 import { formatDay } from '@/utils/dateFormat';
 import { formatCount, formatNumber, joinDetails } from '@/utils/textFormat';

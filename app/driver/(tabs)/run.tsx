@@ -13,7 +13,7 @@ import { useDriverRun } from '@/hooks/jobs/useDriverRun';
 import { useSession } from '@/hooks/session/useSession';
 import { useActiveShift } from '@/hooks/shifts/useActiveShift';
 import { useRecord } from '@/hooks/sync/useRecords';
-import { sumDeliveredTonnes } from '@/server/src/domain/captures';
+import { sumDeliveredTonnes } from '@/server/src/domain/reports';
 import { formatCount, formatNumber, joinDetails } from '@/utils/textFormat';
 
 export default function RunRoute(): ReactNode {

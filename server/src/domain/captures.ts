@@ -1,7 +1,7 @@
 import type { JobStop, LoadLine } from './jobs.ts';
 import { CAPTURE_STEP_KINDS, findStep, type JobStep, type StepQuantity } from './jobSteps.ts';
 import type { Proof } from './proofs.ts';
-import { calculateVariance, convertToKg, type Measurement, type Variance } from './quantities.ts';
+import { calculateVariance, type Measurement, type Variance } from './quantities.ts';
 
 /** Replaces either the `quantity` of one load line or the `docketNo` at `stop`. */
 export interface Correction {
@@ -76,10 +76,4 @@ export function summariseLoadLines(
       variance: pickup && drop ? calculateVariance(pickup, drop) : null,
     };
   });
-}
-
-/** Sums the delivered lines that are measured by mass. */
-export function sumDeliveredTonnes(jobs: JobCaptures[]): number {
-  const drops = jobs.flatMap((job) => getStopQuantities(job, 'drop'));
-  return drops.reduce((totalKg, drop) => totalKg + (convertToKg(drop) ?? 0), 0) / 1000;
 }

@@ -65,3 +65,8 @@ export function sumTonnes(measurements: Measurement[]): number {
   );
   return Math.round(totalKg) / 1000;
 }
+
+/** The tonnes of completed jobs, counted as the invoicing report counts them. */
+export function sumDeliveredTonnes(jobs: (JobCaptures & { loadLines: LoadLine[] })[]): number {
+  return sumTonnes(jobs.flatMap((job) => getInvoiceLines(job).lines));
+}

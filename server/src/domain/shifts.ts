@@ -1,4 +1,4 @@
-import { sumDeliveredTonnes, type JobCaptures } from './captures.ts';
+import type { JobCaptures } from './captures.ts';
 import type { ShiftEvent } from './fatigueEvents.ts';
 import {
   buildWorkIntervals,
@@ -6,7 +6,9 @@ import {
   sumDurationsMs,
   sumWorkMinutes,
 } from './fatigueIntervals.ts';
+import type { LoadLine } from './jobs.ts';
 import type { JobStep } from './jobSteps.ts';
+import { sumDeliveredTonnes } from './reports.ts';
 import { MS_PER_MINUTE } from './time.ts';
 
 interface ShiftTimes {
@@ -15,6 +17,7 @@ interface ShiftTimes {
 }
 
 interface ShiftJob extends JobCaptures {
+  loadLines: LoadLine[];
   steps: (JobStep & { shiftId: string })[];
   waitEvents: { enteredAt: string; leftAt: string | null }[];
 }
