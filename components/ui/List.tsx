@@ -31,5 +31,10 @@ export function ListToolbar({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   content: { padding: spacing.lg, paddingTop: spacing.md },
   separator: { height: spacing.md },
-  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  toolbar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 });

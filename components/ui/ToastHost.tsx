@@ -1,28 +1,54 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import type { IconName } from '@/constants/icons';
-import { sizes, spacing } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
 import { registerToastHost, toastStore, type ToastTone } from '@/utils/toast';
-import { Banner } from './Banner';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
 
-function createToastRenderer(tone: ToastTone, icon: IconName): ToastConfig[string] {
-  return function renderToast({ text1, text2, hide }) {
-    return (
-      <Pressable accessible={false} tabIndex={-1} onPress={() => hide()} style={styles.toast}>
-        <Banner tone={tone} icon={icon} title={text1 ?? ''} message={text2} />
-      </Pressable>
-    );
-  };
+const TOAST_ICONS: Record<ToastTone, IconName> = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+/** Swaps the tone's two colours, so that a toast stands out from the banners under it. */
+function ToastMessage({
+  tone,
+  text1,
+  text2,
+  hide,
+}: ToastConfigParams<unknown> & { tone: ToastTone }): ReactNode {
+  const backgroundColor = useColors()[`${tone}Text`];
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => hide()}
+      style={[styles.toast, { backgroundColor }]}
+    >
+      <Icon name={TOAST_ICONS[tone]} size="lg" color={`${tone}Fill`} />
+      <Column grow aria-live="polite" gap="none">
+        <Text variant="label" color={`${tone}Fill`}>
+          {text1}
+        </Text>
+        {Boolean(text2) && <Text color={`${tone}Fill`}>{text2}</Text>}
+      </Column>
+    </Pressable>
+  );
 }
 
 const TOAST_CONFIG: Record<ToastTone, ToastConfig[string]> = {
-  success: createToastRenderer('success', 'checkmark-circle'),
-  info: createToastRenderer('info', 'information-circle'),
-  warning: createToastRenderer('warning', 'warning'),
-  danger: createToastRenderer('danger', 'alert-circle'),
+  success: (params) => <ToastMessage {...params} tone="success" />,
+  info: (params) => <ToastMessage {...params} tone="info" />,
+  warning: (params) => <ToastMessage {...params} tone="warning" />,
+  danger: (params) => <ToastMessage {...params} tone="danger" />,
 };
 
 function ActiveToast(): ReactNode {
@@ -56,5 +82,13 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toast: { alignSelf: 'stretch', paddingHorizontal: spacing.lg },
+  toast: {
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radius.sheet,
+  },
 });
