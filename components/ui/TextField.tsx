@@ -65,7 +65,7 @@ export function TextField({
         }
         right={secureTextEntry ? revealButton : suffix && <TextInput.Affix text={suffix} />}
         style={[styles.input, props.multiline && styles.multiline]}
-        outlineStyle={styles.outline}
+        outlineStyle={[styles.outline, Boolean(error) && styles.invalid]}
         {...props}
       />
       <FieldError message={error} />
@@ -82,6 +82,7 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     input: { backgroundColor: colors.card },
     multiline: { minHeight: 2 * sizes.touchTarget },
+    invalid: { borderColor: colors.danger },
     outline: { borderRadius: radius.control },
     // The icon is decorative, so its button is disabled; this undoes the dimming.
     icon: { opacity: 1, pointerEvents: 'none' },

@@ -40,7 +40,8 @@ export default function BoardRoute(): ReactNode {
         query={query}
         onQueryChange={setQuery}
       />
-      <BoardList board={board} date={date} query={query} />
+      {/* The key returns the list to the top for another day or a search. */}
+      <BoardList key={query === null ? date : 'search'} board={board} date={date} query={query} />
       {query === null && (
         <FloatingButton icon="add" label="Add job" onPress={() => openNewJob(null, date)} />
       )}

@@ -26,7 +26,7 @@ export default function RunRoute(): ReactNode {
   const subtitle = joinDetails(
     vehicle?.rego ?? 'Not signed on',
     jobCount > 0 && `${completedCount} of ${formatCount(jobCount, 'load')}`,
-    tonnes > 0 && `${formatNumber(tonnes)} t`,
+    tonnes > 0 && `${formatNumber(tonnes)}\u00A0t`,
   );
 
   return (

@@ -88,7 +88,7 @@ export async function createPhone(browser, apiUrl, testInfo) {
      */
     async captureScreen(name) {
       const saveScreenshot = (variant) =>
-        page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+        page.screenshot({ path: `screenshots/${variant}/${name}.png`, animations: 'disabled' });
       await page.mouse.move(0, 0);
       await page.waitForTimeout(TAP_INTERVAL_MS);
       if (testInfo.project.name === 'screenshots-small') {
