@@ -26,17 +26,15 @@ const test = baseTest.extend({
         startAt: times[0],
         endAt: times.at(-1),
       });
-      await server.db
-        .insert(fatigueEvents)
-        .values(
-          times.map((at, index) => ({
-            ...owner,
-            id: randomUUID(),
-            shiftId,
-            kind: kinds[index],
-            at,
-          })),
-        );
+      await server.db.insert(fatigueEvents).values(
+        times.map((at, index) => ({
+          ...owner,
+          id: randomUUID(),
+          shiftId,
+          kind: kinds[index],
+          at,
+        })),
+      );
     }),
   getWeeks: ({ allocator, company }, provide) =>
     provide((range) =>

@@ -11,7 +11,7 @@ const EVICTION_TARGET_CHARACTERS = 2_300_000;
 const ROW_OVERHEAD_CHARACTERS = 200;
 const POSITION_KEY = 'position';
 
-export interface SyncPosition {
+interface SyncPosition {
   /** Null when the records are incomplete, so that the next pull asks for the working set. */
   cursor: string | null;
   sequenceNumber: number;
