@@ -22,6 +22,8 @@ function startExpo(apiPort: string): void {
       env: {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        // Without a terminal, Expo has no reason to download its debugger.
+        EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
         ...process.env,
         EXPO_PUBLIC_DEV_API_PORT: apiPort,
       },
