@@ -46,6 +46,34 @@ describe('GET /sync', () => {
     ]);
   });
 
+  test('returns the same text that was typed', async ({ allocator, driver, company }) => {
+    const notes = 'Gate "B" \\ O’Neil 🚚\n]},{\u2028</script>';
+    const cursor = await getCursor(driver);
+    await createJob(allocator, company, { notes });
+    expect((await getPage(driver, cursor)).records.jobs).toMatchObject([{ notes }]);
+  });
+
+  test('keeps apart the jobs of drivers who read at once', async ({
+    allocator,
+    driver,
+    otherDriver,
+    company,
+  }) => {
+    const cursor = await getCursor(driver);
+    const job = await createJob(allocator, company);
+    const movedJob = (await editJob(allocator, job, { driverId: company.otherDriver.id })).body;
+    const pages = await Promise.all([getPage(driver, cursor), getPage(otherDriver, cursor)]);
+    expect(pages.map((page) => page.records.jobs)).toEqual([[], movedJob.records.jobs]);
+  });
+
+  test.for(['', 'x', '-1', '1.5', '1e30', '9007199254740991'])(
+    'returns the working set for a cursor whose sequence number is %j',
+    async (sequenceNumber, { driver }) => {
+      const cursor = (await getCursor(driver)).replace(/\d+$/, sequenceNumber);
+      expect((await getPage(driver, cursor)).isWorkingSet).toBe(true);
+    },
+  );
+
   test('continues on a second page after 500 changes', async ({ server, allocator, company }) => {
     const cursor = await getCursor(allocator);
     await runCompanyTransaction(server.db, company.id, async ({ recordChange }) => {

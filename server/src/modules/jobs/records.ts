@@ -3,10 +3,9 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { defineBatchedQuery } from '../../db/batchedQuery.ts';
 import type { Database } from '../../db/client.ts';
 import { getRecordColumns } from '../../db/companyRecords.ts';
-import { selectJsonRows } from '../../db/jsonRows.ts';
+import { selectJsonRows, selectRows } from '../../db/jsonRows.ts';
 import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import {
-  companies,
   corrections,
   documents,
   jobs,
@@ -15,15 +14,24 @@ import {
   unfinishedJobCondition,
   waitEvents,
 } from '../../db/schema/index.ts';
+import { RawJson } from '../../http/rawJson.ts';
 import {
   matchRecentDays,
   restrictDriver,
+  type RawRecords,
   type ReadScope,
   type Selection,
 } from '../sync/selection.ts';
 import type { Job } from './schemas.ts';
 
 const WORKING_SET_DAYS = 2;
+
+interface JobRequest {
+  companyId: string;
+  /** Null for an allocator, who sees every job. */
+  driverId: string | null;
+  ids: string[];
+}
 
 export function matchParentJob(table: { companyId: PgColumn; jobId: PgColumn }): SQL | undefined {
   return and(eq(table.companyId, jobs.companyId), eq(table.jobId, jobs.id));
@@ -62,23 +70,48 @@ const jobFields = {
   }),
 };
 
-function selectJobs(condition: SQL | undefined): { jobs: SQL<Job[]> } {
-  return { jobs: selectJsonRows(jobFields, { from: jobs, where: condition }) };
+/** A subquery of one row: the matching jobs as JSON text, and their ids. */
+function aggregateJobs(condition: SQL | undefined): SQL {
+  return sql`(
+    select coalesce(json_agg(job.id), '[]') as ids, coalesce(json_agg(job), '[]')::text as json
+    from ${selectRows(jobFields, { from: jobs, where: condition })} job
+  ) aggregated`;
 }
+
+const aggregatedFields = {
+  ids: sql<string[]>`aggregated.ids`,
+  records: sql`aggregated.json`.mapWith((text: string) => new RawJson<Job[]>(text)),
+};
+
+const isRequestedJob = sql`${jobs.companyId} = request."companyId" and ${jobs.id} = any(request.ids)
+  and (request."driverId" is null or ${jobs.driverId} = request."driverId")`;
 
 const getJobsByIdsQuery = definePreparedQuery((db) =>
   db
-    .select(
-      selectJobs(sql`${jobs.companyId} = request."companyId" and ${jobs.id} = any(request.ids)`),
+    .select(aggregatedFields)
+    .from(
+      sql`json_to_recordset(${sql.placeholder('json')})
+          request("companyId" uuid, "driverId" uuid, ids uuid[]),
+          lateral ${aggregateJobs(isRequestedJob)}`,
     )
-    .from(sql`json_to_recordset(${sql.placeholder('json')}) request("companyId" uuid, ids uuid[])`)
     .prepare('jobs_by_ids'),
 );
 
-const queryJobsByIds = defineBatchedQuery(
-  (db, requests: readonly { companyId: string; ids: string[] }[]) =>
-    getJobsByIdsQuery(db).execute({ json: JSON.stringify(requests) }),
+const queryJobsByIds = defineBatchedQuery((db, requests: readonly JobRequest[]) =>
+  getJobsByIdsQuery(db).execute({ json: JSON.stringify(requests) }),
 );
+
+async function queryRawJobs(
+  db: Database,
+  companyId: string,
+  condition: SQL | undefined,
+): Promise<RawRecords<Job>> {
+  const [row] = await db
+    .select(aggregatedFields)
+    .from(aggregateJobs(and(eq(jobs.companyId, companyId), condition)));
+  if (!row) throw new Error('The aggregate of jobs returned no row');
+  return row;
+}
 
 /** Loads whole jobs, in no particular order, without checking who may see them. */
 export async function queryJobs(
@@ -86,26 +119,29 @@ export async function queryJobs(
   companyId: string,
   condition: SQL | undefined,
 ): Promise<Job[]> {
-  const rows = await db
-    .select(selectJobs(and(eq(jobs.companyId, companies.id), condition)))
-    .from(companies)
-    .where(eq(companies.id, companyId));
-  return rows.flatMap((row) => row.jobs);
+  return (await queryRawJobs(db, companyId, condition)).records.parse();
 }
 
-export async function loadJobs({ db, caller }: ReadScope, selection: Selection): Promise<Job[]> {
+export function loadRawJobs(
+  { db, caller }: ReadScope,
+  selection: Selection,
+): Promise<RawRecords<Job>> {
   const { companyId, userId } = caller;
   if ('ids' in selection) {
-    const result = await queryJobsByIds(db, { companyId, ids: selection.ids });
-    return result.jobs.filter((job) => caller.role !== 'driver' || job.driverId === userId);
+    const driverId = caller.role === 'driver' ? userId : null;
+    return queryJobsByIds(db, { companyId, driverId, ids: selection.ids });
   }
   const isCurrent = or(
     unfinishedJobCondition,
     matchRecentDays(jobs.updatedAt, selection.workingSetAt, WORKING_SET_DAYS),
   );
-  return queryJobs(
+  return queryRawJobs(
     db,
     companyId,
     and(isCurrent, restrictDriver(caller, eq(jobs.driverId, userId))),
   );
+}
+
+export async function loadJobs(scope: ReadScope, selection: Selection): Promise<Job[]> {
+  return (await loadRawJobs(scope, selection)).records.parse();
 }

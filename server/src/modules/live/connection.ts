@@ -3,6 +3,7 @@ import { ZodError } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { HEARTBEAT_TIMEOUT_MS } from '../../domain/sync.ts';
 import { ApiError } from '../../http/errors.ts';
+import { stringifyJson, type PartlyRaw } from '../../http/rawJson.ts';
 import { describeError } from '../../logging.ts';
 import { loadCaller, type Caller } from '../access/caller.ts';
 import { assertLicenceActive } from '../access/requireAccess.ts';
@@ -62,8 +63,8 @@ export class LiveConnection {
     if (positions.length > 0) this.send({ type: 'positions', positions });
   }
 
-  private send(message: ServerMessage): void {
-    this.socket.send(JSON.stringify(message));
+  private send(message: PartlyRaw<ServerMessage>): void {
+    this.socket.send(stringifyJson(message));
   }
 
   close(code: number, reason: string): void {

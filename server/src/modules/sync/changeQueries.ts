@@ -1,5 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { defineBatchedQuery } from '../../db/batchedQuery.ts';
+import { selectJsonRows } from '../../db/jsonRows.ts';
 import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import { changes, syncCounters } from '../../db/schema/index.ts';
 import type { RecordReference } from '../../domain/sync.ts';
@@ -14,29 +15,19 @@ interface ChangeRequest {
   companyId: string;
   /** Null for an allocator, who receives every change. */
   driverId: string | null;
-  after: number;
-  through: number;
+  after: number | null;
 }
 
-const getCountersQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(syncCounters)
-    .where(sql`${syncCounters.companyId} = any(${sql.placeholder('companyIds')})`)
-    .prepare('sync_counters'),
-);
-
-const findCounter = defineBatchedQuery(async (db, companyIds: readonly string[]) => {
-  const counters = await getCountersQuery(db).execute({ companyIds });
-  return companyIds.map((id) => counters.find((counter) => counter.companyId === id));
-});
+interface ChangeLogPage {
+  counter: SyncCounter;
+  changes: LoggedChange[];
+}
 
 function selectChangePage(audience: SQL): SQL {
   return sql`(
     select sequence_number as "sequenceNumber", entity_type as "entityType", entity_id as "entityId"
     from ${changes}
-    where company_id = request."companyId" and ${audience}
-      and sequence_number > request.after and sequence_number <= request.through
+    where company_id = request."companyId" and ${audience} and sequence_number > request.after
     order by sequence_number limit ${PAGE_SIZE})`;
 }
 
@@ -48,12 +39,17 @@ const requestedChanges = sql<LoggedChange[]>`to_json(array(
     union all ${selectChangePage(sql`is_broadcast and request."driverId" is not null`)}
   ) change order by "sequenceNumber" limit ${PAGE_SIZE}))`;
 
+const requestedCounters = selectJsonRows(getTableColumns(syncCounters), {
+  from: syncCounters,
+  where: eq(syncCounters.companyId, sql`request."companyId"`),
+});
+
 const getChangesQuery = definePreparedQuery((db) =>
   db
-    .select({ changes: requestedChanges })
+    .select({ counters: requestedCounters, changes: requestedChanges })
     .from(
       sql`json_to_recordset(${sql.placeholder('json')})
-          request("companyId" uuid, "driverId" uuid, after bigint, through bigint)`,
+          request("companyId" uuid, "driverId" uuid, after bigint)`,
     )
     .prepare('changes'),
 );
@@ -62,23 +58,18 @@ const queryChanges = defineBatchedQuery((db, requests: readonly ChangeRequest[])
   getChangesQuery(db).execute({ json: JSON.stringify(requests) }),
 );
 
-export async function readSyncCounter({
-  db,
-  caller: { companyId },
-}: ReadScope): Promise<SyncCounter> {
-  const counter = await findCounter(db, companyId);
-  if (!counter) throw new Error(`No sync counter for companyId ${companyId}`);
-  return counter;
-}
-
-/** Returns one page of the caller's changes with a sequence number in (`after`, `through`]. */
-export async function readChanges(
+/**
+ * Reads the company's counter and, from the same snapshot, one page of the caller's changes with
+ * a sequence number above `after`. A null `after` matches no changes.
+ */
+export async function readChangeLog(
   { db, caller }: ReadScope,
-  after: number,
-  through: number,
-): Promise<LoggedChange[]> {
-  if (after === through) return [];
+  after: number | null,
+): Promise<ChangeLogPage> {
+  const { companyId } = caller;
   const driverId = caller.role === 'driver' ? caller.userId : null;
-  const result = await queryChanges(db, { companyId: caller.companyId, driverId, after, through });
-  return result.changes;
+  const result = await queryChanges(db, { companyId, driverId, after });
+  const [counter] = result.counters;
+  if (!counter) throw new Error(`No sync counter for companyId ${companyId}`);
+  return { counter, changes: result.changes };
 }

@@ -4,24 +4,27 @@ import type { Caller } from '../access/caller.ts';
 export type SyncCounter = typeof syncCounters.$inferSelect;
 
 /** A cursor is valid for one database epoch and one access level, since both decide the view. */
-function buildCursorPrefix(counter: SyncCounter, caller: Caller): string {
-  return `${counter.syncEpoch}.${caller.isAdmin ? 'admin' : caller.role}.`;
-}
-
 export function formatCursor(counter: SyncCounter, caller: Caller, sequenceNumber: number): string {
-  return `${buildCursorPrefix(counter, caller)}${sequenceNumber}`;
+  return `${counter.syncEpoch}.${caller.isAdmin ? 'admin' : caller.role}.${sequenceNumber}`;
 }
 
-/** Returns the cursor's sequence number, or null when the change log cannot continue from it. */
-export function parseCursor(
+/** Returns null for a missing or malformed cursor. */
+export function parseSequenceNumber(cursor: string | null): number | null {
+  const sequenceNumber = Number(cursor?.split('.').at(-1));
+  return Number.isSafeInteger(sequenceNumber) ? sequenceNumber : null;
+}
+
+/** Whether the change log can continue from `cursor`. */
+export function isCursorUsable(
   counter: SyncCounter,
   caller: Caller,
   cursor: string | null,
-): number | null {
-  const prefix = buildCursorPrefix(counter, caller);
-  if (!cursor?.startsWith(prefix)) return null;
-  const sequenceNumber = Number(cursor.slice(prefix.length));
-  const isInLog =
-    sequenceNumber >= counter.prunedSequenceNumber && sequenceNumber <= counter.sequenceNumber;
-  return Number.isInteger(sequenceNumber) && isInLog ? sequenceNumber : null;
+): boolean {
+  const sequenceNumber = parseSequenceNumber(cursor);
+  return (
+    sequenceNumber !== null &&
+    cursor === formatCursor(counter, caller, sequenceNumber) &&
+    sequenceNumber >= counter.prunedSequenceNumber &&
+    sequenceNumber <= counter.sequenceNumber
+  );
 }

@@ -66,5 +66,6 @@ export async function runMutation(
     await getInsertMutationQuery(transaction.db).execute({ ...key, records });
   });
 
-  return { sequenceNumber, ...(await loadChangedRecords(scope, records)) };
+  const changed = await loadChangedRecords(scope, records);
+  return { sequenceNumber, records: changed.records.parse(), removed: changed.removed };
 }

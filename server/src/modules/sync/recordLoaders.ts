@@ -1,11 +1,12 @@
 import { ENTITY_TYPES, type EntityType, type RecordReference } from '../../domain/sync.ts';
 import { ApiError } from '../../http/errors.ts';
+import { RawJson, stringifyJson } from '../../http/rawJson.ts';
 import { loadAlerts } from '../alerts/records.ts';
 import { loadChecklistResults } from '../checklistResults/records.ts';
 import { loadCompanies } from '../companies/records.ts';
 import { loadDocuments } from '../documents/records.ts';
 import { loadFatigueEvents } from '../fatigue/records.ts';
-import { loadJobs } from '../jobs/records.ts';
+import { loadJobs, loadRawJobs } from '../jobs/records.ts';
 import { loadMessages } from '../messages/records.ts';
 import {
   loadChecklistTemplates,
@@ -15,8 +16,10 @@ import {
 } from '../referenceData/records.ts';
 import { loadShifts } from '../shifts/records.ts';
 import { loadUsers } from '../users/records.ts';
-import type { ChangeSet, RecordSet, SyncedRecord } from './schemas.ts';
-import type { ReadScope, Selection } from './selection.ts';
+import type { RecordSet, SyncedRecord } from './schemas.ts';
+import type { RawRecords, ReadScope, Selection } from './selection.ts';
+
+type RawRecordSet = Partial<Record<EntityType, RawJson<unknown>>>;
 
 type RecordLoaders = {
   [Type in EntityType]: (scope: ReadScope, selection: Selection) => Promise<SyncedRecord<Type>[]>;
@@ -50,22 +53,32 @@ export async function loadVisibleRecord<Type extends EntityType>(
   return record;
 }
 
-export async function loadWorkingSet(scope: ReadScope, now: Date): Promise<RecordSet> {
-  const records: RecordSet = {};
+/** Jobs are most of what syncs, so their JSON goes from PostgreSQL to the client unparsed. */
+async function loadRawRecords(
+  scope: ReadScope,
+  entityType: EntityType,
+  selection: Selection,
+): Promise<RawRecords<SyncedRecord<EntityType>>> {
+  if (entityType === 'jobs') return loadRawJobs(scope, selection);
+  const records = await RECORD_LOADERS[entityType](scope, selection);
+  return { ids: records.map(({ id }) => id), records: new RawJson(JSON.stringify(records)) };
+}
+
+export async function loadWorkingSet(scope: ReadScope, now: Date): Promise<RawJson<RecordSet>> {
+  const recordSet: RawRecordSet = {};
   for (const entityType of ENTITY_TYPES) {
-    Object.assign(records, {
-      [entityType]: await RECORD_LOADERS[entityType](scope, { workingSetAt: now }),
-    });
+    const { records } = await loadRawRecords(scope, entityType, { workingSetAt: now });
+    recordSet[entityType] = records;
   }
-  return records;
+  return new RawJson(stringifyJson(recordSet));
 }
 
 /** Loads the current state of `references`. Those that the caller may not see are `removed`. */
 export async function loadChangedRecords(
   scope: ReadScope,
   references: RecordReference[],
-): Promise<Pick<ChangeSet, 'records' | 'removed'>> {
-  const records: RecordSet = {};
+): Promise<{ records: RawJson<RecordSet>; removed: RecordReference[] }> {
+  const recordSet: RawRecordSet = {};
   const removed: RecordReference[] = [];
   for (const entityType of new Set(references.map((reference) => reference.entityType))) {
     const ids = new Set(
@@ -73,10 +86,10 @@ export async function loadChangedRecords(
         .filter((reference) => reference.entityType === entityType)
         .map(({ entityId }) => entityId),
     );
-    const visibleRecords = await RECORD_LOADERS[entityType](scope, { ids: [...ids] });
-    Object.assign(records, { [entityType]: visibleRecords });
-    for (const record of visibleRecords) ids.delete(record.id);
+    const visible = await loadRawRecords(scope, entityType, { ids: [...ids] });
+    recordSet[entityType] = visible.records;
+    for (const id of visible.ids) ids.delete(id);
     for (const entityId of ids) removed.push({ entityType, entityId });
   }
-  return { records, removed };
+  return { records: new RawJson(stringifyJson(recordSet)), removed };
 }

@@ -1,8 +1,9 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { describeResponses } from '../../http/openApi.ts';
+import { respondWithJson } from '../../http/rawJson.ts';
 import { createRouter } from '../../http/router.ts';
 import { requireAccess } from '../access/requireAccess.ts';
-import { syncPageSchema } from './schemas.ts';
+import { syncPageSchema, type SyncPage } from './schemas.ts';
 import { readSyncPage } from './service.ts';
 
 export const syncRoutes = createRouter();
@@ -17,5 +18,8 @@ syncRoutes.openapi(
     request: { query: z.object({ since: z.string().max(200).optional() }) },
     responses: describeResponses(syncPageSchema, 'One page of changes'),
   }),
-  async (c) => c.json(await readSyncPage(c.var.scope, c.req.valid('query').since ?? null), 200),
+  async (c) => {
+    const page = await readSyncPage(c.var.scope, c.req.valid('query').since ?? null);
+    return respondWithJson<SyncPage>(c, page);
+  },
 );

@@ -3,6 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/client.ts';
 import type { CompanyRecordTable } from '../../db/companyRecords.ts';
 import { MS_PER_DAY } from '../../domain/time.ts';
+import type { RawJson } from '../../http/rawJson.ts';
 import type { Caller } from '../access/caller.ts';
 
 export interface ReadScope {
@@ -12,6 +13,11 @@ export interface ReadScope {
 
 /** Specific records, or the working set that a phone keeps as of `workingSetAt`. */
 export type Selection = { ids: string[] } | { workingSetAt: Date };
+
+export interface RawRecords<SyncedRecord> {
+  ids: string[];
+  records: RawJson<SyncedRecord[]>;
+}
 
 /** Without `matchWorkingSet`, the working set is every record of the caller's company. */
 export function matchSelection(
