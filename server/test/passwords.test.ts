@@ -1,4 +1,7 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
+import { matchRecord } from '../src/db/companyRecords.ts';
+import { users } from '../src/db/schema/index.ts';
+import { runCompanyTransaction } from '../src/modules/sync/changeLog.ts';
 import { issueLink } from './support/accountActions.ts';
 import { signInClient } from './support/apiClient.ts';
 import { test } from './support/fixtures.ts';
@@ -51,5 +54,41 @@ describe('POST /auth/password/change', () => {
     expect((await anonymous.post('/auth/invite/preview', { token })).body.code).toBe(
       'link_expired',
     );
+  });
+});
+
+describe('a request whose password is reset while it runs', () => {
+  /** Commits a new hash once `sendRequest` has verified the old one and waits for the lock. */
+  async function resetPasswordDuring(sendRequest, { db }, company) {
+    let response;
+    await runCompanyTransaction(db, company.id, async (transaction) => {
+      await transaction.db
+        .update(users)
+        .set({ passwordHash: 'reset' })
+        .where(matchRecord(users, company.id, company.driver.id));
+      response = sendRequest();
+      await vi.waitUntil(() => isBlockingRequest(transaction.db), { timeout: 10_000 });
+    });
+    return response;
+  }
+
+  async function isBlockingRequest(db) {
+    const { rowCount } = await db.execute(
+      'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
+    );
+    return rowCount > 0;
+  }
+
+  test('cannot sign in', async ({ server, anonymous, company }) => {
+    const { email, password } = company.driver;
+    const signIn = () => anonymous.post('/auth/login', { email, password });
+    const response = await resetPasswordDuring(signIn, server, company);
+    expect(response.body.code).toBe('invalid_credentials');
+  });
+
+  test('cannot change the password', async ({ server, driver, company }) => {
+    const change = () => changePassword(driver, company.driver.password);
+    const response = await resetPasswordDuring(change, server, company);
+    expect(response.body.code).toBe('wrong_password');
   });
 });

@@ -95,5 +95,5 @@ export async function acceptInvite(
     await revokeAccess(transaction, { userId: user.id, now });
     recordUserChange(transaction, user.id, [role]);
   });
-  return createSession(dependencies, user);
+  return createSession(dependencies, { ...user, passwordHash });
 }

@@ -2,7 +2,7 @@ import { createRoute } from '@hono/zod-openapi';
 import { describeJsonBody, errorResponse } from '../../http/openApi.ts';
 import { createRouter } from '../../http/router.ts';
 import { requireAccess } from '../access/requireAccess.ts';
-import { assertCallerPassword, changePassword } from './passwords.ts';
+import { changePassword, verifyCallerPassword } from './passwords.ts';
 import { passwordChangeSchema, passwordCheckSchema } from './schemas.ts';
 
 export const passwordRoutes = createRouter();
@@ -18,7 +18,7 @@ passwordRoutes.openapi(
     responses: { 204: { description: 'The password is correct' }, default: errorResponse },
   }),
   async (c) => {
-    await assertCallerPassword(c.var.scope, c.req.valid('json').password);
+    await verifyCallerPassword(c.var.scope, c.req.valid('json').password);
     return c.body(null, 204);
   },
 );

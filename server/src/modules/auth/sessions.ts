@@ -8,6 +8,7 @@ import { loadCaller } from '../access/caller.ts';
 import { runCompanyTransaction } from '../sync/changeLog.ts';
 import { loadVisibleRecord } from '../sync/recordLoaders.ts';
 import { generateOpaqueToken, hashOpaqueToken } from './opaqueTokens.ts';
+import { isPasswordCurrent, type VerifiedUser } from './passwords.ts';
 import { openAttemptCounter } from './rateLimits.ts';
 import type { AuthSession } from './schemas.ts';
 
@@ -35,16 +36,21 @@ async function buildAuthSession(
 
 export async function createSession(
   dependencies: Dependencies,
-  user: { companyId: string; id: string },
+  user: VerifiedUser,
 ): Promise<AuthSession> {
   const sessionId = randomUUID();
   const refreshToken = generateOpaqueToken();
-  await dependencies.db.insert(sessions).values({
-    id: sessionId,
-    companyId: user.companyId,
-    userId: user.id,
-    refreshTokenHash: hashOpaqueToken(refreshToken),
-    expiresAt: calculateSessionExpiry(dependencies.clock),
+  await runCompanyTransaction(dependencies.db, user.companyId, async (transaction) => {
+    if (!(await isPasswordCurrent(transaction, user))) {
+      throw new ApiError('invalid_credentials', 'The password changed during the request');
+    }
+    await transaction.db.insert(sessions).values({
+      id: sessionId,
+      companyId: user.companyId,
+      userId: user.id,
+      refreshTokenHash: hashOpaqueToken(refreshToken),
+      expiresAt: calculateSessionExpiry(dependencies.clock),
+    });
   });
   return buildAuthSession(dependencies, sessionId, refreshToken);
 }
