@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -37,6 +38,11 @@ export function createDatabasePool(databaseUrl: string, logger: Logger): Databas
   return drizzle({ client: pool, ...DRIZZLE_OPTIONS });
 }
 
+/** Gives the error of a direct call to the pool the form that drizzle gives a query's error. */
+export function rethrowAsQueryError(cause: Error): never {
+  throw new DrizzleQueryError('', [], cause);
+}
+
 const databasesByClient = new WeakMap<pg.PoolClient, Database>();
 
 /** drizzle's own pool transaction leaks its connection when BEGIN fails, as it does in an outage. */
@@ -44,7 +50,7 @@ export async function runTransaction<Result>(
   pool: DatabasePool,
   run: (db: Database) => Promise<Result>,
 ): Promise<Result> {
-  const client = await pool.$client.connect();
+  const client = await pool.$client.connect().catch(rethrowAsQueryError);
   const db = databasesByClient.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
   databasesByClient.set(client, db);
   try {

@@ -9,11 +9,16 @@ import type { AppEnv } from './router.ts';
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 const DATA_EXCEPTION_CLASS = '22';
+/** Connection exception, insufficient resources, and operator intervention such as a shutdown. */
+const OUTAGE_CLASSES = ['08', '53', '57'];
 
 function convertDatabaseError({ code, detail, message }: pg.DatabaseError): ApiError | null {
   if (code === FOREIGN_KEY_VIOLATION) return new ApiError('invalid_reference', detail ?? message);
   if (code === UNIQUE_VIOLATION) return new ApiError('duplicate_record', message);
   if (code?.startsWith(DATA_EXCEPTION_CLASS)) return new ApiError('invalid_request', message);
+  if (OUTAGE_CLASSES.some((errorClass) => code?.startsWith(errorClass))) {
+    return new ApiError('unavailable', `The database is unavailable (SQLSTATE ${code})`);
+  }
   return null;
 }
 

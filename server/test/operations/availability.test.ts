@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished } from 'vitest';
-import { createJob } from '../support/apiActions.ts';
+import { buildJobPlan, createJob } from '../support/apiActions.ts';
 import { createApiClient, signInClient } from '../support/apiClient.ts';
 import { startDatabaseProxy } from '../support/databaseProxy.ts';
 import { test } from '../support/fixtures.ts';
@@ -22,6 +23,29 @@ describe('a database outage', () => {
     const { proxy, url } = await startProxiedServer(server);
     proxy.stop();
     expect((await createApiClient(url, driver.accessToken).get('/sync')).status).toBe(503);
+  });
+
+  test('gives 503 to a sign-in', async ({ server, company }) => {
+    const { proxy, url } = await startProxiedServer(server);
+    proxy.stop();
+    const { email, password } = company.driver;
+    expect((await createApiClient(url).post('/auth/login', { email, password })).status).toBe(503);
+  });
+
+  test('gives 503 to the writes that it cuts short', async ({ server, company }) => {
+    const { proxy, url } = await startProxiedServer(server);
+    const allocator = await signInClient(url, company.allocator);
+    const writes = Array.from({ length: WRITER_COUNT }, () =>
+      allocator.put(`/jobs/${randomUUID()}`, {
+        mutationId: randomUUID(),
+        baseVersion: 0,
+        plan: buildJobPlan(company),
+      }),
+    );
+    await Promise.any(writes);
+    proxy.stop();
+    const statuses = (await Promise.all(writes)).map(({ status }) => status);
+    expect(new Set(statuses)).toEqual(new Set([200, 503]));
   });
 
   test('leaves the server able to write after repeatedly cutting writes short', async ({

@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import { getTableName } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { rethrowAsQueryError } from '../../db/client.ts';
 import { rateLimits } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
@@ -72,15 +73,17 @@ export function openAttemptCounter(
   return {
     async consume() {
       // Unlike consume, penalty rejects only for a database error.
-      const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
+      const { consumedPoints, msBeforeNext } = await limiter
+        .penalty(key)
+        .catch(rethrowAsQueryError);
       if (consumedPoints > limiter.points) throw new RateLimitError(limitName, msBeforeNext);
     },
     async assertAvailable() {
-      const usage = await limiter.get(key);
+      const usage = await limiter.get(key).catch(rethrowAsQueryError);
       if (usage?.remainingPoints === 0) throw new RateLimitError(limitName, usage.msBeforeNext);
     },
     async reset() {
-      await limiter.delete(key);
+      await limiter.delete(key).catch(rethrowAsQueryError);
     },
   };
 }
