@@ -15,6 +15,8 @@ export function createIndexedDbFileStore(name: string): FileStore {
 
   return {
     copyFromUri,
+    // A source is a data or object URL, which leaves no file behind.
+    moveFromUri: copyFromUri,
     async getUri(path) {
       const blob = await get<Blob>(path, store);
       return blob ? URL.createObjectURL(blob) : null;

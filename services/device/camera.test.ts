@@ -11,7 +11,11 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri) => ({ delete: () => mockDeleteFile(uri) })),
+}));
 
+const mockDeleteFile = jest.fn();
 const resize = jest.fn();
 
 function buildPickerResult(width, height) {
@@ -20,6 +24,7 @@ function buildPickerResult(width, height) {
 
 beforeEach(() => {
   resize.mockClear();
+  mockDeleteFile.mockClear();
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   const saveAsync = async ({ format }) => ({ uri: `file:///cache/photo.${format}` });
   ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync: async () => ({ saveAsync }) });
@@ -33,6 +38,12 @@ test.each([
   ImagePicker.launchCameraAsync.mockResolvedValue(buildPickerResult(width, height));
   await expoCamera.takePhoto();
   expect(resize.mock.calls).toEqual(expectedCalls);
+});
+
+test('deletes the original once the JPEG is saved', async () => {
+  ImagePicker.launchCameraAsync.mockResolvedValue(buildPickerResult(4000, 3000));
+  await expoCamera.takePhoto();
+  expect(mockDeleteFile.mock.calls).toEqual([['file:///cache/original.heic']]);
 });
 
 test('reports a permanently denied permission', async () => {

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -24,6 +25,8 @@ async function convertToJpeg(result: ImagePicker.ImagePickerResult): Promise<Pho
   }
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // The full-size original would otherwise stay on the phone after its user has signed out.
+  new File(asset.uri).delete();
   return { status: 'captured', uri };
 }
 

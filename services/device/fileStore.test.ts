@@ -16,7 +16,7 @@ jest.mock('expo-file-system', () => {
       this.parentDirectory = { create: () => undefined };
     }
 
-    async copy(destination) {
+    async move(destination) {
       mockFileUris.add(destination.uri);
     }
   }

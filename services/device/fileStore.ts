@@ -5,6 +5,7 @@ export interface FileStore {
   /** Returns null when the file does not exist. */
   getUri: (path: string) => Promise<string | null>;
   copyFromUri: (sourceUri: string, path: string) => Promise<void>;
+  moveFromUri: (sourceUri: string, path: string) => Promise<void>;
   writeBytes: (path: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   writeBase64: (path: string, base64: string) => Promise<void>;
   appendToForm: (form: FormData, field: string, path: string, mime: string) => Promise<void>;
@@ -47,6 +48,8 @@ export function createExpoFileStore(root: Directory): FileStore {
     },
     copyFromUri: async (sourceUri, path) =>
       new File(sourceUri).copy(prepareFile(root, path), { overwrite: true }),
+    moveFromUri: async (sourceUri, path) =>
+      new File(sourceUri).move(prepareFile(root, path), { overwrite: true }),
     writeBytes: async (path, bytes) => prepareFile(root, path).write(bytes),
     writeBase64: async (path, base64) =>
       prepareFile(root, path).write(base64, { encoding: 'base64' }),

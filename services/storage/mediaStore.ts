@@ -12,7 +12,7 @@ export interface QueuedMedia extends Pick<MediaUpload, 'purpose'> {
 
 /** One user's files, addressed by media URL: those awaiting upload, and those downloaded. */
 export interface MediaStore {
-  /** Copies a file into the upload queue and returns the media URL that it will have. */
+  /** Moves a temporary file into the upload queue and returns the media URL that it will have. */
   queueFile: (sourceUri: string) => Promise<string>;
   queueBase64: (base64: string) => Promise<string>;
   upload: (media: QueuedMedia) => Promise<void>;
@@ -43,7 +43,7 @@ export function createMediaStore(
 
     async queueFile(sourceUri) {
       const url = buildMediaUrl(generateId());
-      await documentFiles.copyFromUri(sourceUri, getPath(url));
+      await documentFiles.moveFromUri(sourceUri, getPath(url));
       return url;
     },
 

@@ -65,6 +65,17 @@ describe('the next user of a phone', () => {
     await expect(media.getLocalUri(fileUrl)).rejects.toMatchObject({ code: 'not_found' });
   });
 
+  test("finds none of the previous user's photos in the cache directory", async () => {
+    const { app, company } = await launchWithUnsyncedProof();
+    await signOut(app);
+
+    await signIn(app, company.otherDriver);
+
+    expect([...app.device.disk.keys()].filter((uri) => uri.startsWith('file:///cache'))).toEqual(
+      [],
+    );
+  });
+
   test("sees none of the previous user's notifications", async () => {
     const { app, company } = await launchWithUnsyncedProof();
     const { notifications } = app.device.services;

@@ -12,6 +12,10 @@ export function createFakeFileStore(disk, rootUri) {
   return {
     getUri: async (path) => (disk.has(buildUri(path)) ? buildUri(path) : null),
     copyFromUri: async (sourceUri, path) => disk.set(buildUri(path), readFile(sourceUri)),
+    async moveFromUri(sourceUri, path) {
+      disk.set(buildUri(path), readFile(sourceUri));
+      disk.delete(sourceUri);
+    },
     writeBytes: async (path, bytes) => disk.set(buildUri(path), Buffer.from(bytes)),
     writeBase64: async (path, base64) => disk.set(buildUri(path), Buffer.from(base64, 'base64')),
     appendToForm: async (form, field, path, mime) =>
