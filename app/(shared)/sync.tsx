@@ -10,7 +10,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Headers';
 import { Column } from '@/components/ui/Layout';
-import { ListToolbar, QueueList } from '@/components/ui/List';
+import { ListToolbar, List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { useTimeZone } from '@/hooks/session/useAccount';
@@ -73,7 +73,7 @@ export default function SyncRoute(): ReactNode {
           />
         </ListToolbar>
       )}
-      <QueueList
+      <List
         data={items}
         renderItem={({ item }) => (
           <OutboxItemCard

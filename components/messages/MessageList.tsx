@@ -72,7 +72,7 @@ export function MessageList({ ref, driverId, emptyMessage }: MessageListProps): 
     />
   );
 
-  // FlashList cannot invert, and inversion is what keeps the newest message above the keyboard.
+  // Inversion keeps the newest message above the keyboard.
   return (
     <FlatList
       ref={ref}

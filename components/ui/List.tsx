@@ -1,4 +1,3 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { spacing } from '@/constants/theme';
@@ -7,29 +6,26 @@ function Separator(): ReactNode {
   return <View style={styles.separator} />;
 }
 
-const CARD_LIST_PROPS = {
-  keyExtractor: (item: { id: string }): string => item.id,
-  ItemSeparatorComponent: Separator,
-  keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: 'on-drag',
-} as const;
+/** In screen heights. The default of 21 would keep most of a large fleet's rows mounted. */
+const WINDOW_SIZE = 5;
 
-/** A virtualised list of cards with the page's margins. Rows are recycled, so keep no state in them. */
-export function List<Item extends { id: string }>(props: FlashListProps<Item>): ReactNode {
+/**
+ * A virtualised list of cards with the page's margins. Rows unmount off screen, so keep no state
+ * in them. Not FlashList: it can throw when its data shrinks, which sync causes at any time.
+ */
+export function List<Item extends { id: string }>(props: FlatListProps<Item>): ReactNode {
   return (
-    <FlashList
-      {...CARD_LIST_PROPS}
+    <FlatList
+      keyExtractor={(item) => item.id}
+      ItemSeparatorComponent={Separator}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      windowSize={WINDOW_SIZE}
+      style={styles.list}
       contentContainerStyle={styles.content}
-      // A new first row must come into view, not be scrolled past.
-      maintainVisibleContentPosition={{ disabled: true }}
       {...props}
     />
   );
-}
-
-/** For rows that leave in quick succession: FlashList throws if a removed row reports its layout. */
-export function QueueList<Item extends { id: string }>(props: FlatListProps<Item>): ReactNode {
-  return <FlatList {...CARD_LIST_PROPS} contentContainerStyle={styles.content} {...props} />;
 }
 
 /** Holds a search field, chips or a banner above a List. */
@@ -38,6 +34,7 @@ export function ListToolbar({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { padding: spacing.lg, paddingTop: spacing.md },
   separator: { height: spacing.md },
   toolbar: {

@@ -18,10 +18,6 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 // expo-router's testing library installs this mock, and the mock crashes reorderable-list.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
-// FlashList renders nothing until it has measured a native layout.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
 
 // A query that settles after its session has closed starts a 5-minute garbage collection timer.
 timeoutManager.setTimeoutProvider({
