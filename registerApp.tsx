@@ -10,12 +10,11 @@ import { createRuntime } from '@/services/runtime';
 export function registerApp(services: AppServices): void {
   void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(services);
-  const routes = require.context('./app');
 
   function App(): ReactNode {
     return (
       <RuntimeContext value={runtime}>
-        <ExpoRoot context={routes} />
+        <ExpoRoot context={require.context('./app')} />
       </RuntimeContext>
     );
   }
