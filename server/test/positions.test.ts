@@ -1,6 +1,8 @@
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
+import { signInClient } from './support/apiClient.ts';
 import { test } from './support/fixtures.ts';
 import { connectLive } from './support/liveClient.ts';
+import { startTestServer } from './support/testServer.ts';
 
 function buildPosition(lat, minutesFromNow = 0) {
   return { lat, lng: 151, at: new Date(Date.now() + minutesFromNow * 60_000).toISOString() };
@@ -52,4 +54,25 @@ test("stores one driver's position while another sends one dated year 0", async 
     driver.post('/positions', { positions: [buildPosition(-33)] }),
   ]);
   expect((await allocator.get('/positions')).body).toMatchObject([{ lat: -33 }]);
+});
+
+test('accepts concurrent retries that reach the database in opposite order', async ({
+  server,
+  company,
+}) => {
+  const otherServer = await startTestServer(server.config.DATABASE_URL);
+  onTestFinished(otherServer.close);
+  const clients = await Promise.all(
+    [server, otherServer].map(({ url }) => signInClient(url, company.driver)),
+  );
+  for (let round = 1; round <= 20; round++) {
+    const positions = Array.from({ length: 500 }, (_, index) =>
+      buildPosition(-33, -round * 500 - index),
+    );
+    const responses = await Promise.all([
+      clients[0].post('/positions', { positions }),
+      clients[1].post('/positions', { positions: positions.toReversed() }),
+    ]);
+    expect(responses.map(({ status }) => status)).toEqual([204, 204]);
+  }
 });

@@ -7,12 +7,14 @@ import { isFutureDated } from '../../domain/positions.ts';
 import type { RequestScope } from '../../http/router.ts';
 import type { Position, PositionInput } from './schemas.ts';
 
+// The fixed order keeps two batches that hold the same retried positions from deadlocking.
 const getInsertQuery = definePreparedQuery((db) =>
   db
     .insert(positions)
     .select(
       sql`select * from json_to_recordset(${sql.placeholder('json')})
-          as fix("companyId" uuid, "driverId" uuid, at timestamptz, lat float8, lng float8)`,
+          as fix("companyId" uuid, "driverId" uuid, at timestamptz, lat float8, lng float8)
+          order by "companyId", "driverId", at`,
     )
     .onConflictDoNothing()
     .prepare('insert_positions'),
