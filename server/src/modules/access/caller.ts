@@ -1,7 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { defineBatchedQuery } from '../../db/batchedQuery.ts';
+import { defineBatchedSelect } from '../../db/batchedSelect.ts';
 import { selectJsonRows } from '../../db/jsonRows.ts';
-import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import { companies, sessions, users } from '../../db/schema/index.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { LicenceStatus, UserRole } from '../../domain/accounts.ts';
@@ -47,19 +46,11 @@ const matchingCallers = selectJsonRows(
   },
 );
 
-const getCallersQuery = definePreparedQuery((db) =>
-  db
-    .select({ callers: matchingCallers })
-    .from(
-      sql`json_to_recordset(${sql.placeholder('json')}) request("sessionId" uuid, now timestamptz)`,
-    )
-    .prepare('callers'),
-);
-
-const queryCallers = defineBatchedQuery(
-  (db, requests: readonly { sessionId: string; now: Date }[]) =>
-    getCallersQuery(db).execute({ json: JSON.stringify(requests) }),
-);
+const queryCallers = defineBatchedSelect({
+  name: 'callers',
+  requestColumns: { sessionId: 'uuid', now: 'timestamptz' },
+  fields: { callers: matchingCallers },
+});
 
 /** Reads the user's current state, so archiving, sign-out and role changes apply at once. */
 export async function loadCaller({ db, clock }: Dependencies, sessionId: string): Promise<Caller> {

@@ -1,10 +1,9 @@
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { defineBatchedQuery } from '../../db/batchedQuery.ts';
+import { defineBatchedSelect } from '../../db/batchedSelect.ts';
 import type { Database } from '../../db/client.ts';
 import { getRecordColumns } from '../../db/companyRecords.ts';
 import { selectJsonRows, selectRows } from '../../db/jsonRows.ts';
-import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import {
   corrections,
   documents,
@@ -25,13 +24,6 @@ import {
 import type { Job } from './schemas.ts';
 
 const WORKING_SET_DAYS = 2;
-
-interface JobRequest {
-  companyId: string;
-  /** Null for an allocator, who sees every job. */
-  driverId: string | null;
-  ids: string[];
-}
 
 export function matchParentJob(table: { companyId: PgColumn; jobId: PgColumn }): SQL | undefined {
   return and(eq(table.companyId, jobs.companyId), eq(table.jobId, jobs.id));
@@ -86,20 +78,13 @@ const aggregatedFields = {
 const isRequestedJob = sql`${jobs.companyId} = request."companyId" and ${jobs.id} = any(request.ids)
   and (request."driverId" is null or ${jobs.driverId} = request."driverId")`;
 
-const getJobsByIdsQuery = definePreparedQuery((db) =>
-  db
-    .select(aggregatedFields)
-    .from(
-      sql`json_to_recordset(${sql.placeholder('json')})
-          request("companyId" uuid, "driverId" uuid, ids uuid[]),
-          lateral ${aggregateJobs(isRequestedJob)}`,
-    )
-    .prepare('jobs_by_ids'),
-);
-
-const queryJobsByIds = defineBatchedQuery((db, requests: readonly JobRequest[]) =>
-  getJobsByIdsQuery(db).execute({ json: JSON.stringify(requests) }),
-);
+// driverId is null for an allocator, who sees every job.
+const queryJobsByIds = defineBatchedSelect({
+  name: 'jobs_by_ids',
+  requestColumns: { companyId: 'uuid', driverId: 'uuid', ids: 'uuid[]' },
+  fields: aggregatedFields,
+  lateral: aggregateJobs(isRequestedJob),
+});
 
 async function queryRawJobs(
   db: Database,

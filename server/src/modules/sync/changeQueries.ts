@@ -1,7 +1,6 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { defineBatchedQuery } from '../../db/batchedQuery.ts';
+import { defineBatchedSelect } from '../../db/batchedSelect.ts';
 import { selectJsonRows } from '../../db/jsonRows.ts';
-import { definePreparedQuery } from '../../db/preparedQuery.ts';
 import { changes, syncCounters } from '../../db/schema/index.ts';
 import type { RecordReference } from '../../domain/sync.ts';
 import type { SyncCounter } from './cursor.ts';
@@ -10,13 +9,6 @@ import type { ReadScope } from './selection.ts';
 export const PAGE_SIZE = 500;
 
 type LoggedChange = RecordReference & { sequenceNumber: number };
-
-interface ChangeRequest {
-  companyId: string;
-  /** Null for an allocator, who receives every change. */
-  driverId: string | null;
-  after: number | null;
-}
 
 interface ChangeLogPage {
   counter: SyncCounter;
@@ -44,19 +36,12 @@ const requestedCounters = selectJsonRows(getTableColumns(syncCounters), {
   where: eq(syncCounters.companyId, sql`request."companyId"`),
 });
 
-const getChangesQuery = definePreparedQuery((db) =>
-  db
-    .select({ counters: requestedCounters, changes: requestedChanges })
-    .from(
-      sql`json_to_recordset(${sql.placeholder('json')})
-          request("companyId" uuid, "driverId" uuid, after bigint)`,
-    )
-    .prepare('changes'),
-);
-
-const queryChanges = defineBatchedQuery((db, requests: readonly ChangeRequest[]) =>
-  getChangesQuery(db).execute({ json: JSON.stringify(requests) }),
-);
+// driverId is null for an allocator, who receives every change.
+const queryChanges = defineBatchedSelect({
+  name: 'changes',
+  requestColumns: { companyId: 'uuid', driverId: 'uuid', after: 'bigint' },
+  fields: { counters: requestedCounters, changes: requestedChanges },
+});
 
 /**
  * Reads the company's counter and, from the same snapshot, one page of the caller's changes with
