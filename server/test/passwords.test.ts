@@ -1,9 +1,10 @@
-import { describe, expect, vi } from 'vitest';
+import { describe, expect } from 'vitest';
 import { matchRecord } from '../src/db/companyRecords.ts';
 import { users } from '../src/db/schema/index.ts';
 import { runCompanyTransaction } from '../src/modules/sync/changeLog.ts';
 import { issueLink } from './support/accountActions.ts';
 import { signInClient } from './support/apiClient.ts';
+import { waitForBlockedPid } from './support/databaseLocks.ts';
 import { test } from './support/fixtures.ts';
 import { connectLive } from './support/liveClient.ts';
 
@@ -67,16 +68,9 @@ describe('a request whose password is reset while it runs', () => {
         .set({ passwordHash: 'reset' })
         .where(matchRecord(users, company.id, company.driver.id));
       response = sendRequest();
-      await vi.waitUntil(() => isBlockingRequest(transaction.db), { timeout: 10_000 });
+      await waitForBlockedPid(transaction.db);
     });
     return response;
-  }
-
-  async function isBlockingRequest(db) {
-    const { rowCount } = await db.execute(
-      'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
-    );
-    return rowCount > 0;
   }
 
   test('cannot sign in', async ({ server, anonymous, company }) => {

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished } from 'vitest';
+import { runCompanyTransaction } from '../../src/modules/sync/changeLog.ts';
 import { buildJobPlan, createJob } from '../support/apiActions.ts';
 import { createApiClient, signInClient } from '../support/apiClient.ts';
+import { waitForBlockedPid } from '../support/databaseLocks.ts';
 import { startDatabaseProxy } from '../support/databaseProxy.ts';
 import { test } from '../support/fixtures.ts';
 import { connectLive } from '../support/liveClient.ts';
@@ -16,6 +18,11 @@ async function startProxiedServer({ config }) {
   const { url, close } = await startTestServer(proxy.url, { LOG_LEVEL: 'silent' });
   onTestFinished(close);
   return { proxy, url };
+}
+
+function sendNewJob(allocator, company) {
+  const body = { mutationId: randomUUID(), baseVersion: 0, plan: buildJobPlan(company) };
+  return allocator.put(`/jobs/${randomUUID()}`, body);
 }
 
 describe('a database outage', () => {
@@ -35,17 +42,24 @@ describe('a database outage', () => {
   test('gives 503 to the writes that it cuts short', async ({ server, company }) => {
     const { proxy, url } = await startProxiedServer(server);
     const allocator = await signInClient(url, company.allocator);
-    const writes = Array.from({ length: WRITER_COUNT }, () =>
-      allocator.put(`/jobs/${randomUUID()}`, {
-        mutationId: randomUUID(),
-        baseVersion: 0,
-        plan: buildJobPlan(company),
-      }),
-    );
+    const writes = Array.from({ length: WRITER_COUNT }, () => sendNewJob(allocator, company));
     await Promise.any(writes);
     proxy.stop();
     const statuses = (await Promise.all(writes)).map(({ status }) => status);
     expect(new Set(statuses)).toEqual(new Set([200, 503]));
+  });
+
+  test('gives 503 to a write whose connection PostgreSQL terminates', async ({
+    server,
+    company,
+  }) => {
+    const allocator = await signInClient((await startProxiedServer(server)).url, company.allocator);
+    let write;
+    await runCompanyTransaction(server.db, company.id, async ({ db }) => {
+      write = sendNewJob(allocator, company);
+      await db.execute(`select pg_terminate_backend(${await waitForBlockedPid(db)})`);
+    });
+    expect((await write).status).toBe(503);
   });
 
   test('leaves the server able to write after repeatedly cutting writes short', async ({
