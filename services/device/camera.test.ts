@@ -46,6 +46,14 @@ test('deletes the original once the JPEG is saved', async () => {
   expect(mockDeleteFile.mock.calls).toEqual([['file:///cache/original.heic']]);
 });
 
+test('returns the photo when its original cannot be deleted', async () => {
+  ImagePicker.launchCameraAsync.mockResolvedValue(buildPickerResult(4000, 3000));
+  mockDeleteFile.mockImplementationOnce(() => {
+    throw new Error('Permission denied');
+  });
+  expect((await expoCamera.takePhoto()).status).toBe('captured');
+});
+
 test('reports a permanently denied permission', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({
     granted: false,

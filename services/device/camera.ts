@@ -14,6 +14,15 @@ export interface Camera {
 const MAX_PHOTO_EDGE_PX = 1600;
 const JPEG_QUALITY = 0.7;
 
+/** A day's originals take hundreds of megabytes. */
+function deleteOriginal(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch {
+    // The photo must not be lost over this, and sign-out deletes what remains.
+  }
+}
+
 async function convertToJpeg(result: ImagePicker.ImagePickerResult): Promise<PhotoResult> {
   const asset = result.assets?.[0];
   if (!asset) return { status: 'cancelled' };
@@ -25,8 +34,7 @@ async function convertToJpeg(result: ImagePicker.ImagePickerResult): Promise<Pho
   }
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  // The full-size original would otherwise stay on the phone after its user has signed out.
-  new File(asset.uri).delete();
+  deleteOriginal(asset.uri);
   return { status: 'captured', uri };
 }
 

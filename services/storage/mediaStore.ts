@@ -5,6 +5,9 @@ import { FILE_TRANSFER_TIMEOUT_MS } from '@/services/api/httpClient';
 import type { AppServices } from '@/services/device/appServices';
 import { generateId } from '@/utils/ids';
 
+/** Where Expo's camera and file picker put their temporary files, in the cache directory. */
+const PICKER_DIRECTORIES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
 export interface QueuedMedia extends Pick<MediaUpload, 'purpose'> {
   url: string;
   mime: string;
@@ -91,6 +94,8 @@ export function createMediaStore(
       for (const url of urls.filter(shouldDelete)) await documentFiles.deleteFile(getPath(url));
     },
 
-    clearCache: () => cacheFiles.deleteDirectory(userId),
+    async clearCache() {
+      for (const path of [userId, ...PICKER_DIRECTORIES]) await cacheFiles.deleteDirectory(path);
+    },
   };
 }

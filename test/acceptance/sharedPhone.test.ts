@@ -65,8 +65,9 @@ describe('the next user of a phone', () => {
     await expect(media.getLocalUri(fileUrl)).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  test("finds none of the previous user's photos in the cache directory", async () => {
+  test("finds none of the previous user's temporary files", async () => {
     const { app, company } = await launchWithUnsyncedProof();
+    app.device.disk.set('file:///cache/DocumentPicker/refused.pdf', Buffer.from('%PDF'));
     await signOut(app);
 
     await signIn(app, company.otherDriver);

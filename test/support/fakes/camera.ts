@@ -3,7 +3,7 @@ import { PNG_BASE64 } from '@/server/test/support/apiActions';
 
 export function createFakeCamera(disk) {
   function createPhoto() {
-    const uri = `file:///cache/camera/${randomUUID()}`;
+    const uri = `file:///cache/ImageManipulator/${randomUUID()}`;
     disk.set(uri, Buffer.from(PNG_BASE64, 'base64'));
     return { status: 'captured', uri };
   }
