@@ -8,6 +8,8 @@ function Separator(): ReactNode {
 
 /** In screen heights. The default of 21 would keep most of a large fleet's rows mounted. */
 const WINDOW_SIZE = 5;
+/** In screen heights, so that the next page arrives before the user reaches the end. */
+const END_THRESHOLD = 1;
 
 /**
  * A virtualised list of cards with the page's margins. Rows unmount off screen, so keep no state
@@ -21,6 +23,9 @@ export function List<Item extends { id: string }>(props: FlatListProps<Item>): R
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       windowSize={WINDOW_SIZE}
+      onEndReachedThreshold={END_THRESHOLD}
+      // On Android, a map that is detached off screen comes back with stale markers.
+      removeClippedSubviews={false}
       style={styles.list}
       contentContainerStyle={styles.content}
       {...props}

@@ -8,6 +8,7 @@ import { useSession } from '../session/useSession';
 import { useRecords } from '../sync/useRecords';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { useDebouncedValue } from '../useDebouncedValue';
+import { useNextPageLoader } from '../useNextPageLoader';
 
 const TYPING_DELAY_MS = 250;
 
@@ -29,13 +30,15 @@ export function useJobSearch({ from, to, status, query: typedQuery }: JobSearch)
   const query = useDebouncedValue(typedQuery.trim(), TYPING_DELAY_MS);
   const search = useMemo(() => ({ from, to, status, query }), [from, to, status, query]);
 
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const serverQuery = useInfiniteQuery({
     queryKey: ['jobSearch', search],
     queryFn: ({ pageParam }) => searchJobs({ ...search, cursor: pageParam || undefined }, api),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     enabled: isOnline,
   });
+  const { data, error, isFetching, refetch } = serverQuery;
+  const loadNextPage = useNextPageLoader(serverQuery);
   const jobs = useMemo(
     () => mergeSearchResults(search, isOnline && data ? data.pages : [], records),
     [search, isOnline, data, records],
@@ -46,9 +49,7 @@ export function useJobSearch({ from, to, status, query: typedQuery }: JobSearch)
     isLoading: isFetching,
     isOffline: !isOnline,
     error: isFetching ? null : error,
-    loadNextPage() {
-      if (isOnline && hasNextPage && !isFetching && !error) void fetchNextPage();
-    },
+    loadNextPage,
     retry: () => void refetch(),
   };
 }

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useNextPageLoader } from '../useNextPageLoader';
 
 export interface RowSource<Row> {
   /** Undefined until the first page has arrived. */
@@ -29,10 +30,7 @@ export function usePagedRows<Row>({
     // A cached list would refetch every one of its pages when the screen opens again.
     gcTime: 0,
   });
-
-  function loadNextPage(): void {
-    if (!query.isFetching && !query.error) void query.fetchNextPage();
-  }
+  const loadNextPage = useNextPageLoader(query);
 
   return {
     rows: query.data?.pages.flatMap((page) => page.rows),
