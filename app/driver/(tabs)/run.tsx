@@ -12,12 +12,13 @@ import { CurrentWaitBanner } from '@/components/waits/WaitBanner';
 import { useDriverRun } from '@/hooks/jobs/useDriverRun';
 import { useSession } from '@/hooks/session/useSession';
 import { useActiveShift } from '@/hooks/shifts/useActiveShift';
-import { useRecord } from '@/hooks/sync/useRecords';
+import { useAreRecordsLoaded, useRecord } from '@/hooks/sync/useRecords';
 import { sumDeliveredTonnes } from '@/server/src/domain/reports';
 import { formatCount, formatNumber, joinDetails } from '@/utils/textFormat';
 
 export default function RunRoute(): ReactNode {
   const run = useDriverRun(useSession().userId);
+  const isLoaded = useAreRecordsLoaded();
   const shift = useActiveShift();
   const vehicle = useRecord('vehicles', shift?.vehicleId);
   const completedCount = run.completedJobs.length;
@@ -33,6 +34,7 @@ export default function RunRoute(): ReactNode {
     <Screen
       // A new current job resets the scroll offset, so that its card is in view.
       key={run.currentJob?.id}
+      scrollable={!isLoaded}
       header={
         <TabHeader
           title="Your run"
@@ -43,11 +45,17 @@ export default function RunRoute(): ReactNode {
       }
     >
       <FirstSyncState>
-        <SyncBanner />
-        <FatigueBanner />
-        <LocationNotice />
-        <CurrentWaitBanner />
-        <RunJobs run={run} />
+        <RunJobs
+          run={run}
+          banners={
+            <>
+              <SyncBanner />
+              <FatigueBanner />
+              <LocationNotice />
+              <CurrentWaitBanner />
+            </>
+          }
+        />
       </FirstSyncState>
     </Screen>
   );
