@@ -1,5 +1,4 @@
 import { format } from 'node:util';
-import { timeoutManager } from '@tanstack/react-query';
 import { runCleanups } from './cleanups';
 
 Object.assign(globalThis, globalThis.nodeGlobals);
@@ -18,14 +17,6 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 // expo-router's testing library installs this mock, and the mock crashes reorderable-list.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
-
-// A query that settles after its session has closed starts a 5-minute garbage collection timer.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 const consoleMessages = [];
 
