@@ -7,7 +7,7 @@ function Separator(): ReactNode {
 }
 
 /** In screen heights. The default of 21 would keep most of a large fleet's rows mounted. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 7;
 /** In screen heights, so that the next page arrives before the user reaches the end. */
 const END_THRESHOLD = 1;
 

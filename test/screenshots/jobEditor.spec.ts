@@ -23,11 +23,17 @@ test('Jobs tab and a new job', async ({ openPhone, getDemoUser }) => {
   await expect(phone.getText('No matching jobs')).toBeVisible();
   await phone.captureScreen('jobs-no-match');
   for (const name of ['Clear search', 'Dates: Today', 'Last 7 days']) await phone.tap(name);
-  const nextPageResponse = phone.page.waitForResponse(/\/jobs\?.*cursor=/);
+  let nextPage;
+  void phone.page.waitForResponse(/\/jobs\?.*cursor=/).then(async (response) => {
+    nextPage = await response.json();
+  });
   await phone.page.mouse.move(180, 450);
-  await phone.page.mouse.wheel(0, 20_000);
-  const { jobs } = await (await nextPageResponse).json();
-  await expect(phone.getText(new RegExp(`^J-${jobs[0].jobNumber} `))).toBeVisible();
+  // The list grows as its rows are measured, so one long scroll does not reach the end.
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 600);
+    const firstRow = phone.getText(new RegExp(`^J-${nextPage.jobs[0].jobNumber} `));
+    await expect(firstRow).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [200], timeout: 30_000 });
   await phone.captureScreen('jobs-second-page');
 
   await phone.setOffline(true);
