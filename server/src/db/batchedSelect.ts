@@ -24,8 +24,9 @@ export function defineBatchedSelect<Key extends string, Fields extends Record<st
   db: Database,
   request: Record<Key, unknown>,
 ) => Promise<SelectResultFields<Fields>> {
-  const columns = Object.entries(requestColumns).map(([key, type]) => `"${key}" ${type}`);
-  const requests = sql`rows from (json_to_recordset(${sql.placeholder('json')}) as (${sql.raw(columns.join())}))
+  const columns = Object.entries<string>(requestColumns).map(([key, type]) => `"${key}" ${type}`);
+  const requests = sql`
+    rows from (json_to_recordset(${sql.placeholder('json')}) as (${sql.raw(columns.join())}))
     with ordinality request`;
   const getQuery = definePreparedQuery((db) =>
     db
