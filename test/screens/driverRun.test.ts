@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createJob } from '@/server/test/support/apiActions';
 import { launchApp } from '../support/testApp';
 import { setUpJob } from '../support/testCompany';
+
+/** A virtualised list renders only its first 10 rows until it knows its size. */
+function emitListLayout() {
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  fireEvent(scrollView, 'contentSizeChange', 390, 1600);
+}
 
 test('lists the next 10 jobs, and the rest on request', async () => {
   const { company, allocator } = await setUpJob();
@@ -12,7 +19,8 @@ test('lists the next 10 jobs, and the rest on request', async () => {
   expect(await screen.findAllByText('North Quarry → Harbour Link')).toHaveLength(10);
 
   await app.tap('Show 2 more');
-  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(12);
+  emitListLayout();
+  await waitFor(() => expect(screen.getAllByText('North Quarry → Harbour Link')).toHaveLength(12));
 });
 
 test("shows the current job's notes", async () => {
