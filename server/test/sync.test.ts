@@ -46,14 +46,14 @@ describe('GET /sync', () => {
     ]);
   });
 
-  test('returns the same text that was typed', async ({ allocator, driver, company }) => {
+  test('preserves quotes, escapes and emoji in notes', async ({ allocator, driver, company }) => {
     const notes = 'Gate "B" \\ O’Neil 🚚\n]},{\u2028</script>';
     const cursor = await getCursor(driver);
     await createJob(allocator, company, { notes });
     expect((await getPage(driver, cursor)).records.jobs).toMatchObject([{ notes }]);
   });
 
-  test('keeps apart the jobs of drivers who read at once', async ({
+  test('gives each of two concurrent drivers only their own jobs', async ({
     allocator,
     driver,
     otherDriver,

@@ -36,9 +36,13 @@ export function buildJobPlan(company, overrides = {}) {
   };
 }
 
-export async function createJob(allocator, company, overrides = {}) {
+export function sendNewJob(allocator, company, overrides = {}) {
   const body = { mutationId: randomUUID(), baseVersion: 0, plan: buildJobPlan(company, overrides) };
-  return requireSuccess(await allocator.put(`/jobs/${randomUUID()}`, body)).records.jobs[0];
+  return allocator.put(`/jobs/${randomUUID()}`, body);
+}
+
+export async function createJob(allocator, company, overrides) {
+  return requireSuccess(await sendNewJob(allocator, company, overrides)).records.jobs[0];
 }
 
 export function editJob(allocator, job, change, bodyOverrides = {}) {
